@@ -1,0 +1,37 @@
+const untranspiled = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'sonner-native',
+  'lucide-react-native',
+  '@wuba',
+  'echarts',
+  'zrender',
+];
+
+module.exports = {
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/**/*.test.ts'],
+      transformIgnorePatterns: ['/node_modules/', '<rootDir>/build/'],
+    },
+    {
+      displayName: 'screens',
+      preset: 'jest-expo/android',
+      testMatch: ['<rootDir>/test/**/*.test.tsx'],
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFiles: ['<rootDir>/test/screens/setup.js', 'react-native-gesture-handler/jestSetup.js'],
+      transformIgnorePatterns: [
+        `/node_modules/(?!(${untranspiled.join('|')}))`,
+        '/node_modules/react-native-reanimated/plugin/',
+        '/node_modules/@react-native/babel-preset/',
+        '<rootDir>/build/',
+      ],
+    },
+  ],
+};
