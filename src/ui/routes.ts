@@ -1,0 +1,35 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Home: undefined;
+  Moments: undefined;
+  Family: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Permissions: undefined;
+  Practice: undefined;
+  PhoneCheck: undefined;
+  PinApps: undefined;
+  /** With no id, a new one. */
+  MomentEditor: { momentId: string } | undefined;
+  /** With no id, a new one. */
+  ChildEditor: { childId: string } | undefined;
+  Premium: undefined;
+  Move: undefined;
+  BabysitterCard: undefined;
+  WeeklyCard: { noteId: string };
+  MilestoneCard: { taps: number };
+  Stickers: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+export const useAppNavigation = () => useNavigation<NativeStackNavigationProp<StackRoutes>>();
