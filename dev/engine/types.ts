@@ -1,5 +1,5 @@
-// The engine as JavaScript sees it through Facade.kt. Host.kt, PhoneState.kt, Input.kt and Scene.kt
-// say what each member means.
+// The engine as JavaScript sees it through EngineFacade.kt. Host.kt, PhoneState.kt, Input.kt and
+// Scene.kt say what each member means.
 import type { JournalRecord } from '../../src/ports/journal';
 import type { OverlayConfig, Plan } from '../../src/ports/plan';
 import type { AppRequest, LockEvent, LockStatus, Outcome } from '../../src/ports/touchLock';
@@ -146,6 +146,7 @@ export interface Host {
     holdAudioRights(hold: boolean): void;
     hapticTick(): void;
     notifyParent(title: string, text: string): void;
+    logFailure(message: string): void;
   };
   parentApp: {
     emit(event: LockEvent): void;

@@ -23,7 +23,7 @@ export type LockEvent =
   | { type: 'timerTick'; secondsLeft: number }
   /** Follows every lock, after `unlocked` where there is one. */
   | { type: 'ended'; reason: EndReason }
-  /** The state or the practice tally changed, or a request is waiting. */
+  /** The state, a permission or the practice tally changed, or a request is waiting. */
   | { type: 'statusChanged' };
 
 /** What was tried against the latest practice lock, and what got past the shield. */
@@ -34,7 +34,7 @@ export interface PracticeTally {
   departures: number;
   /** Times our app was in front again afterwards. */
   returns: number;
-  /** Times the shade, or another system panel such as the volume slider, opened. */
+  /** Times the shade, or a system panel that Android does not tell apart from it, opened. */
   panels: number;
 }
 
