@@ -63,3 +63,13 @@ export const picture = (width: number, height: number, ...parts: Drawing[]): Pic
 
 export const svgTransform = ({ x, y, turn, scaleX, scaleY }: Placement) =>
   `translate(${x} ${y}) rotate(${turn}) scale(${scaleX} ${scaleY})`;
+
+/** Copies of a drawing, turned evenly about the origin: rays, petals, the teeth of a cog. */
+export const radial = (count: number, drawing: Drawing) =>
+  group(...Array.from({ length: count }, (_, i) => place({ turn: (360 * i) / count }, drawing)));
+
+/** Copies of a drawing at each spot. */
+export const scatter = (
+  drawing: Drawing,
+  ...spots: [x: number, y: number, scale?: number, turn?: number][]
+) => group(...spots.map(([x, y, scale, turn]) => at(x, y, drawing, scale, turn)));

@@ -40,6 +40,7 @@ export const faces = {
   content: face(eyes.happy, mouths.smile),
   calm: face(eyes.shut, mouths.calm),
   yawning: face(eyes.shut, mouths.yawn),
-  curious: face(eyes.open, mouths.oh),
   winking: face(eyes.open, mouths.laugh, eyes.happy),
 };
+
+export const worriedBrows = pair(line('M15 -34 Q21 -29 29 -29', paint.ink, 3.2));

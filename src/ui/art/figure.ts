@@ -16,6 +16,7 @@ export const arms = {
   rest: { x: 69, y: 26 },
   out: { x: 76, y: 4 },
   up: { x: 76, y: -16 },
+  tucked: { x: 44, y: 44 },
   hold: { x: 30, y: 32, inFront: true },
 } satisfies Record<string, Arm>;
 
@@ -28,6 +29,8 @@ export interface Pose {
   hat?: Drawing;
   /** Lies over the body and under any arm that is in front. */
   holding?: Drawing;
+  /** Lies under the body and arms: a cape, or a handle that a hand closes over. */
+  behind?: Drawing;
 }
 
 const hem =
@@ -35,7 +38,7 @@ const hem =
   'C-3 68 -9 72 -17 72 C-25 72 -31 67 -34 59 C-38 65 -43 68 -50 68 C-59 68 -66 60 -63 47';
 const body = `M0 -66 C37 -66 61 -40 61 -5 C61 14 59.5 30 63 47 ${hem} C-59.5 30 -61 14 -61 -5 C-61 -40 -37 -66 0 -66 Z`;
 const hemShadow = `M61.5 37 L63 47 ${hem} C-30 58 30 56 61.5 37 Z`;
-const curl = line('M-2 -68 C-7 -77 -1 -85 7 -84 C13 -83 14 -76 8 -75', paint.ink, 4.2);
+export const curl = line('M-2 -68 C-7 -77 -1 -85 7 -84 C13 -83 14 -76 8 -75', paint.ink, 4.2);
 
 function limb({ x, y, inFront }: Arm, style: Style) {
   const shoulder = inFront ? { x: 48, y: 24, girth: 11 } : { x: 44, y: 14, girth: 15 };
@@ -54,6 +57,7 @@ export function ghost({
   right = left,
   hat = curl,
   holding,
+  behind,
 }: Pose) {
   const limbs = (inFront: boolean, style: Style) => [
     ...(Boolean(left.inFront) === inFront ? [mirrored(limb(left, style))] : []),
@@ -61,6 +65,7 @@ export function ghost({
   ];
   const silhouette = (style: Style) => [...limbs(false, style), shape(body, style)];
   return group(
+    ...(behind ? [behind] : []),
     ...silhouette(pen(paint.ink, 9)),
     ...silhouette(flat(paint.white)),
     shape(hemShadow, flat(paint.mist)),

@@ -1,5 +1,5 @@
 import { at, type Drawing, faded, group } from './drawing';
-import { ghost, type Pose } from './figure';
+import { arms, ghost, type Pose } from './figure';
 import { paint } from './paint';
 import { box, disc, flat, inked, line, tube } from './shapes';
 
@@ -40,4 +40,4 @@ export const padlocks = {
 
 /** The ghost as it floats over a video, filling a square of 200. */
 export const ghostWithPadlock = (pose: Pose, lock: Drawing) =>
-  group(at(-9, -6, ghost({ ...pose, right: { x: 46, y: 52 } }), 1, -7), at(28, 64, lock));
+  group(at(-9, -6, ghost({ ...pose, right: arms.tucked }), 1, -7), at(28, 64, lock));
