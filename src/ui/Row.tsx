@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PremiumBadge } from './Badge';
 import { Icon } from './Icon';
+import { SwitchTrack } from './SwitchTrack';
 import { Text } from './Text';
 import { usePalette } from './theme';
 import { Touchable } from './Touchable';
@@ -76,7 +77,6 @@ interface SwitchRowProps extends Content {
 }
 
 export function SwitchRow({ value, onChange, ...content }: SwitchRowProps) {
-  const palette = usePalette();
   return (
     <Touchable
       role="switch"
@@ -86,22 +86,7 @@ export function SwitchRow({ value, onChange, ...content }: SwitchRowProps) {
       style={styles.row}
     >
       <RowContent {...content} />
-      <View
-        style={[
-          styles.track,
-          value
-            ? {
-                backgroundColor: palette.action,
-                borderColor: palette.action,
-                alignItems: 'flex-end',
-              }
-            : { borderColor: palette.inkSoft },
-        ]}
-      >
-        <View
-          style={[styles.thumb, { backgroundColor: palette[value ? 'onAction' : 'inkSoft'] }]}
-        />
-      </View>
+      <SwitchTrack on={value} />
     </Touchable>
   );
 }
@@ -145,7 +130,5 @@ const styles = StyleSheet.create({
   words: { flex: 1 },
   label: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   shrink: { flexShrink: 1, maxWidth: '100%' },
-  track: { width: 52, padding: 4, borderRadius: 16, borderWidth: 2 },
-  thumb: { width: 20, height: 20, borderRadius: 10 },
   tick: { ...centred, width: 26, height: 26, borderRadius: 13, borderWidth: 2 },
 });

@@ -1,70 +1,70 @@
 import { useLingui } from '@lingui/react/macro';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Art } from './art/Art';
+import { headerPictures } from './art/headers';
 import { IconButton } from './IconButton';
 import { useAppNavigation } from './routes';
 import { Text } from './Text';
-import { column, sizes, usePalette } from './theme';
+import { column, sizes, usePalette, useScheme } from './theme';
 
-interface Page {
-  title: string;
+interface Body {
   /** The screen's main action. It stays within a thumb's reach while the rest scrolls. */
   footer?: ReactNode;
-  /** A small control beside the title. */
-  trailing?: ReactNode;
+  /** Pass false when the content is a list that scrolls by itself. */
+  scrolls?: boolean;
   children: ReactNode;
 }
 
+interface Page extends Body {
+  title: string;
+  /** A small control beside the title. */
+  trailing?: ReactNode;
+}
+
 interface TabPage extends Page {
-  tab: 'home' | 'moments' | 'family' | 'settings';
+  tab: keyof typeof headerPictures;
   subtitle?: string;
 }
 
+/** In dp at the ordinary text size. On a lower screen a fixed footer would crowd out the content. */
+const ROOM_FOR_FOOTER = 480;
+
 /** One of the four tabs. It opens with a scene, like a page of a picture book. */
-export function TabScreen({ title, subtitle, trailing, footer, children }: TabPage) {
-  const palette = usePalette();
-  const { top, left, right } = useSafeAreaInsets();
+export function TabScreen({ tab, title, subtitle, trailing, children, ...body }: TabPage) {
+  const scheme = useScheme();
   return (
-    <View
-      style={[
-        styles.fill,
-        {
-          backgroundColor: palette.ground,
-          paddingTop: top,
-          paddingLeft: left,
-          paddingRight: right,
-        },
-      ]}
-    >
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        <View style={styles.titleRow}>
-          <View style={styles.fill}>
-            <Text variant="title">{title}</Text>
-            {subtitle ? <Text colour="inkSoft">{subtitle}</Text> : null}
-          </View>
-          {trailing}
+    <BareScreen {...body} aboveTabBar>
+      <View style={styles.scene}>
+        <Art picture={headerPictures[tab][scheme]} />
+      </View>
+      <View style={styles.titleRow}>
+        <View style={styles.fill}>
+          <Text variant="title">{title}</Text>
+          {subtitle ? <Text colour="inkSoft">{subtitle}</Text> : null}
         </View>
-        {children}
-      </ScrollView>
-      {footer && <View style={styles.footer}>{footer}</View>}
-    </View>
+        {trailing}
+      </View>
+      {children}
+    </BareScreen>
   );
 }
 
-interface StackedPage extends Page {
-  /** Pass false when the content is a list that scrolls by itself. */
-  scrolls?: boolean;
-}
-
 /** A page above the tabs, with a way back. */
-export function StackScreen({ title, trailing, ...frame }: StackedPage) {
+export function StackScreen({ title, trailing, ...body }: Page) {
   const { t } = useLingui();
   const navigation = useAppNavigation();
   return (
     <BareScreen
-      {...frame}
+      {...body}
       header={
         <>
           <IconButton label={t`Back`} icon={ArrowLeft} onPress={() => navigation.goBack()} />
@@ -78,32 +78,40 @@ export function StackScreen({ title, trailing, ...frame }: StackedPage) {
   );
 }
 
-type BarePage = Omit<StackedPage, 'title' | 'trailing'> & { header?: ReactNode };
+interface BarePage extends Body {
+  header?: ReactNode;
+  aboveTabBar?: boolean;
+}
 
 /** Safe areas, the keyboard, scrolling and a footer, under a header of the caller's own. */
-export function BareScreen({ header, footer, scrolls = true, children }: BarePage) {
+export function BareScreen({ header, footer, scrolls = true, aboveTabBar, children }: BarePage) {
   const palette = usePalette();
-  const { top, bottom, left, right } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const footerScrolls = scrolls && height / fontScale < ROOM_FOR_FOOTER;
+  const actions = footer && <View style={styles.footer}>{footer}</View>;
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingBottom: aboveTabBar ? 0 : insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
   return (
     <KeyboardAvoidingView
       behavior="padding"
       style={[styles.fill, { backgroundColor: palette.ground }]}
     >
-      <View
-        style={[
-          styles.fill,
-          { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right },
-        ]}
-      >
+      <View style={[styles.fill, safeArea]}>
         {header && <View style={styles.header}>{header}</View>}
         {scrolls ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>
+            <View style={styles.content}>{children}</View>
+            {footerScrolls && actions}
           </ScrollView>
         ) : (
           <View style={[styles.content, styles.list]}>{children}</View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {!footerScrolls && actions}
       </View>
     </KeyboardAvoidingView>
   );
@@ -111,7 +119,9 @@ export function BareScreen({ header, footer, scrolls = true, children }: BarePag
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   header: { ...column, flexDirection: 'row', alignItems: 'center', gap: 4, padding: 8 },
+  scene: { marginTop: 4, borderRadius: sizes.radius, overflow: 'hidden' },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   content: { ...column, flexGrow: 1, padding: sizes.margin, paddingTop: 4, gap: sizes.gap },
   list: { flex: 1, paddingBottom: 0 },

@@ -54,6 +54,21 @@ export function ErrorState({ message, onRetry }: { message?: string; onRetry: Pr
   );
 }
 
+interface LoadedProps<Value> {
+  query:
+    | { status: 'loading'; value?: undefined }
+    | { status: 'error'; value?: undefined; retry: () => void }
+    | { status: 'ready'; value: Value };
+  children: (value: Value) => ReactNode;
+}
+
+/** Shows a query's loading and error states, and its value once there is one. */
+export function Loaded<Value>({ query, children }: LoadedProps<Value>) {
+  if (query.status === 'loading') return <LoadingState />;
+  if (query.status === 'error') return <ErrorState onRetry={query.retry} />;
+  return children(query.value);
+}
+
 const styles = StyleSheet.create({
   state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 16 },
   action: { marginTop: 8, maxWidth: '100%' },

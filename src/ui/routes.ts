@@ -3,6 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { Milestone } from '../rules/milestones';
 
 export type TabRoutes = {
   Home: undefined;
@@ -13,6 +14,7 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Onboarding: undefined;
+  Setup: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Permissions: undefined;
   Practice: undefined;
@@ -26,7 +28,7 @@ export type StackRoutes = {
   Move: undefined;
   BabysitterCard: undefined;
   WeeklyCard: { noteId: string };
-  MilestoneCard: { taps: number };
+  MilestoneCard: { taps: Milestone };
   Stickers: undefined;
 };
 
