@@ -1,0 +1,96 @@
+import { useLingui } from '@lingui/react/macro';
+import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
+import { useState } from 'react';
+import { useData } from '../../data/react';
+import { mayLock } from '../../rules/permissions';
+import { Button } from '../../ui/Button';
+import { useAppNavigation } from '../../ui/routes';
+import { StackScreen } from '../../ui/Screen';
+import { Sheet } from '../../ui/Sheet';
+import { ErrorState, LoadingState } from '../../ui/States';
+import { StepScreen } from '../../ui/StepScreen';
+import { StoryPage } from '../../ui/StoryPage';
+import { useBack } from '../../ui/useBack';
+import { usePermissions, type AllPermissions } from '../../ui/usePermissions';
+import { Help } from './Help';
+import { ServiceTrouble } from './ServiceTrouble';
+import { Standing } from './Standing';
+import { SwitchPicture } from './SwitchPicture';
+import { useAsks } from './useAsks';
+
+/** The second half of onboarding: one permission a page. */
+export function SetupScreen() {
+  const { t } = useLingui();
+  const { status, failed, refresh } = usePermissions();
+  if (status) return <SetupSteps status={status} refresh={refresh} />;
+  return (
+    <StackScreen title={t`Permissions`}>
+      {failed ? <ErrorState onRetry={refresh} /> : <LoadingState />}
+    </StackScreen>
+  );
+}
+
+function SetupSteps({ status, refresh }: { status: AllPermissions; refresh: () => void }) {
+  const { t } = useLingui();
+  const { commands } = useData();
+  const navigation = useAppNavigation();
+  const { asks, sheet } = useAsks(status, refresh);
+  const [index, setIndex] = useState(0);
+  const [helping, setHelping] = useState(false);
+  const [overlay, accessibility, notifications] = asks;
+  const ask = asks[index] ?? overlay;
+
+  async function finish() {
+    // Practice is a real lock, so without the permissions Home and its banner come next.
+    navigation.reset({
+      routes: [{ name: 'Tabs' }, ...(mayLock(status) ? [{ name: 'Practice' } as const] : [])],
+    });
+    await commands.changeSetup({ onboardingDone: true });
+  }
+
+  const back = () => (index > 0 ? setIndex(index - 1) : navigation.goBack());
+  const next = ask === notifications ? finish : () => setIndex(index + 1);
+  useBack(back);
+
+  return (
+    <StepScreen
+      step={index + 1}
+      total={asks.length}
+      onBack={back}
+      onSkip={finish}
+      footer={
+        ask.granted ? (
+          <Button label={t`Next`} onPress={next} />
+        ) : (
+          <>
+            <Button {...ask.button} />
+            <Button label={t`Not now`} kind="quiet" onPress={next} />
+          </>
+        )
+      }
+    >
+      <StoryPage
+        picture={<SwitchPicture on={ask.granted} ghostSize={168} />}
+        title={ask.name}
+        message={ask.why}
+      >
+        <Standing ask={ask} centred />
+        {ask === accessibility && <ServiceTrouble status={status} />}
+        {ask !== notifications && !ask.granted && (
+          <Button
+            label={t`If you get stuck`}
+            kind="quiet"
+            icon={CircleHelp}
+            onPress={() => setHelping(true)}
+          />
+        )}
+      </StoryPage>
+      {sheet}
+      {helping && (
+        <Sheet title={t`If you get stuck`} onClose={() => setHelping(false)}>
+          <Help status={status} />
+        </Sheet>
+      )}
+    </StepScreen>
+  );
+}
