@@ -1,0 +1,86 @@
+import { useLingui } from '@lingui/react/macro';
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { EndReason } from '../../ports/journal';
+import { Button } from '../../ui/Button';
+import { useAppNavigation } from '../../ui/routes';
+import { StackScreen } from '../../ui/Screen';
+import { StoryPage } from '../../ui/StoryPage';
+import { Text } from '../../ui/Text';
+import { usePracticeLock } from '../../ui/usePracticeLock';
+import { Celebration } from './Celebration';
+import { PretendVideo } from './PretendVideo';
+import { Prompt, type Stage } from './Prompt';
+
+export function PracticeScreen() {
+  const { t } = useLingui();
+  const navigation = useAppNavigation();
+  const [paused, setPaused] = useState(false);
+  const [rehearsing, setRehearsing] = useState(false);
+  const [ending, setEnding] = useState<EndReason | null>(null);
+  const { placed, locked, place, lock } = usePracticeLock({ onEnded: setEnding });
+
+  const placeOnArrival = useEffectEvent(place);
+  useEffect(() => placeOnArrival(), []);
+
+  function rehearse() {
+    setRehearsing(true);
+    setPaused(false);
+    lock();
+  }
+
+  if (!locked && (ending === 'unlock' || ending === 'emergency')) {
+    const rehearsed = ending === 'emergency';
+    return (
+      <StackScreen
+        title={t`Practice`}
+        footer={
+          <>
+            <Button label={t`Done`} onPress={() => navigation.popToTop()} />
+            {!rehearsed && (
+              <Button label={t`Try the emergency unlock`} kind="secondary" onPress={rehearse} />
+            )}
+            <Button
+              label={t`Check this phone`}
+              kind="quiet"
+              onPress={() => navigation.replace('PhoneCheck')}
+            />
+          </>
+        }
+      >
+        <StoryPage
+          picture={<Celebration />}
+          title={rehearsed ? t`You can always get out` : t`You did it!`}
+          message={
+            rehearsed
+              ? t`Volume-down for 5 seconds ends any lock, whatever the gesture.`
+              : t`It works just the same over any app. If small fingers have poked the ghost, it asks you to unlock once more.`
+          }
+        />
+      </StackScreen>
+    );
+  }
+
+  function stage(): Stage {
+    if (locked) return rehearsing ? 'rehearsing' : 'locked';
+    if (placed) return 'placed';
+    return ending === 'timer' ? 'timedOut' : 'noGhost';
+  }
+
+  return (
+    <StackScreen
+      title={t`Practice`}
+      footer={
+        placed || locked ? (
+          <Text variant="caption" centred>
+            {t`A practice lock lets go by itself after a minute, and uses no hand-over.`}
+          </Text>
+        ) : (
+          <Button label={t`Place the ghost`} onPress={place} />
+        )
+      }
+    >
+      <PretendVideo paused={paused} onPress={() => setPaused(!paused)} />
+      <Prompt stage={stage()} />
+    </StackScreen>
+  );
+}
