@@ -62,6 +62,5 @@ export function parseMoveFile(text: string): Parsed {
   return where ? { ok: false, cause: 'damaged', where } : { ok: true, file: result.output };
 }
 
-/** A replacement character that is really part of a name is escaped, so it is never taken for damage. */
-export const moveFileText = (file: MoveFile) =>
-  JSON.stringify(file).replaceAll('\uFFFD', '\\uFFFD');
+/** An app's label may hold a replacement character, which must not be taken for damage later. */
+export const moveFileText = (file: MoveFile) => JSON.stringify(file).replace(misread, '?');
