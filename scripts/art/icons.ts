@@ -9,9 +9,9 @@ import { paint } from '../../src/ui/art/paint';
 import { poses } from '../../src/ui/art/poses';
 import { box, disc, flat, inked, line, oval, shape } from '../../src/ui/art/shapes';
 import { floating } from './animations/guard';
-import { car } from './props';
 import { toPng, toStencil } from './render';
 import { recolour } from './restyle';
+import { car } from './stickers/props/outings';
 
 // The violet padlock would sink into the icon's violet ground.
 const goldPadlock = recolour(padlocks.shut, {
@@ -24,8 +24,8 @@ const whiteCurl = recolour(curl, { [paint.ink]: paint.white });
 
 const emblem = (hat: Drawing) =>
   group(
-    at(0, -1, ghost({ face: faces.eager, hat, left: arms.up, right: arms.tucked }), 1, -6),
-    at(45, 44, goldPadlock, 0.7, 8),
+    at(-2, -1, ghost({ face: faces.eager, hat, left: arms.up, right: arms.tucked }), 1, -6),
+    at(49, 43, goldPadlock, 0.7, 8),
   );
 
 /** The 66 dp circle that every launcher shows, out of 108, is 196 across here. */

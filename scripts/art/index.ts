@@ -6,6 +6,7 @@ import { fromRoot } from '../paths';
 import { animationFiles } from './animations';
 import { iconFiles } from './icons';
 import { toPng } from './render';
+import { stickerFiles } from './stickers/pack';
 
 async function replaceFolder(folder: string, files: Record<string, string | Buffer>) {
   await rm(fromRoot('assets', folder), { recursive: true, force: true });
@@ -27,6 +28,7 @@ async function drawAssets() {
   await replaceFolder('animations', animationFiles());
   await replaceFolder('pictures', pictureFiles());
   await replaceFolder('icons', await iconFiles());
+  await replaceFolder('stickers', await stickerFiles());
 }
 
 void drawAssets();

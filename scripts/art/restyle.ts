@@ -21,6 +21,12 @@ export const halo = (drawing: Drawing, margin: number) =>
 
 export const withHalo = (drawing: Drawing, margin: number) => group(halo(drawing, margin), drawing);
 
+export const embolden = (drawing: Drawing, factor: number) =>
+  restyle(drawing, ({ stroke, ...shape }) => ({
+    ...shape,
+    stroke: stroke && { ...stroke, width: stroke.width * factor },
+  }));
+
 export const recolour = (drawing: Drawing, swaps: Record<string, string>, others?: string) => {
   const swap = (colour: string) => swaps[colour] ?? others ?? colour;
   return restyle(drawing, ({ path, fill, stroke }) => ({

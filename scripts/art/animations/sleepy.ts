@@ -25,7 +25,7 @@ export const sleepy: Animation = {
       hat: nightcap,
       left: { x: 30 - 6 * yawn, y: 32 - 13 * yawn, inFront: true },
       // The overlay puts the picture of what's next in the corner above this hand.
-      right: { x: 77, y: -24 },
+      right: { x: 81, y: -9 },
     };
     const snore = withHalo(zed(), 2.5);
     return picture(

@@ -1,4 +1,4 @@
-export const round = (value: number) => Math.round(value * 100) / 100;
+const round = (value: number) => Math.round(value * 100) / 100;
 
 /** In canvas units, degrees or per cent: too little to see in any of them. */
 const tolerance = 0.3;

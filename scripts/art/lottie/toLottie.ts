@@ -57,7 +57,11 @@ function shapeItems({ path, fill, stroke }: Shape, frames: Shape[]) {
 function item(frames: (Drawing | undefined)[]): object {
   const [first] = frames;
   if (isShape(first) && frames.every(isShape)) return { ty: 'gr', it: shapeItems(first, frames) };
-  if (isGroup(first) && frames.every(isGroup)) {
+  if (
+    isGroup(first) &&
+    frames.every(isGroup) &&
+    frames.every(({ parts }) => parts.length === first.parts.length)
+  ) {
     // Lottie lists the front part first.
     const parts = first.parts.map((_, i) => item(frames.map((frame) => frame.parts[i]))).reverse();
     return { ty: 'gr', it: [...parts, { ty: 'tr', ...transform(frames) }] };

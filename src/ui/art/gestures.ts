@@ -46,7 +46,7 @@ export const gesturePictures: Record<UnlockGesture | 'volumeDown', Picture> = {
   slide: tile(
     box(12, -34, 152, 50, 25, inked(paint.white, 3)),
     line('M-4 -34 L36 -34 M24 -46 L37 -34 L24 -22', paint.orange, 8),
-    at(60, -25, padlocks.open, 0.36),
+    at(57, -25, padlocks.open, 0.36),
     at(-52, -38, target, 0.48),
     faded(0.25, at(-52, -12, pointingHand, 0.8, -4)),
     at(18, -12, pointingHand, 0.8, -4),

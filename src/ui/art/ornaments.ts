@@ -1,30 +1,30 @@
-import { at, group, pair, radial, type Style } from './drawing';
+import { at, group, pair, radial } from './drawing';
 import { paint } from './paint';
 import { box, disc, flat, inked, line, oval, shape } from './shapes';
 
-export const star = (style: Style = inked(paint.gold)) =>
+export const star = (style = inked(paint.gold)) =>
   shape(
     'M-3 -20 Q0 -25 3 -20 L8 -10 L19 -8 Q24 -7 20 -2 L12 5 L14 16 Q15 22 9 19 L0 14 ' +
       'L-9 19 Q-15 22 -14 16 L-12 5 L-20 -2 Q-24 -7 -19 -8 L-8 -10 Z',
     style,
   );
 
-export const twinkle = (style: Style = flat(paint.gold)) =>
+export const twinkle = (style = flat(paint.gold)) =>
   shape('M0 -12 Q2 -2 11 0 Q2 2 0 12 Q-2 2 -11 0 Q-2 -2 0 -12 Z', style);
 
-export const heart = (style: Style = inked(paint.red)) =>
+export const heart = (style = inked(paint.red)) =>
   shape(
     'M0 -9 C7 -23 26 -16 22 -1 C20 8 9 15 0 20 C-9 15 -20 8 -22 -1 C-26 -16 -7 -23 0 -9 Z',
     style,
   );
 
-export const cloud = (style: Style = flat(paint.white)) =>
+export const cloud = (style = flat(paint.white)) =>
   shape(
     'M-24 14 C-40 14 -40 -7 -24 -7 C-22 -24 4 -27 10 -11 C18 -16 28 -10 27 -3 C39 -2 38 14 26 14 Z',
     style,
   );
 
-export const moon = (style: Style = flat(paint.butter)) =>
+export const moon = (style = flat(paint.butter)) =>
   shape('M2 -22 C-12 -22 -22 -12 -22 0 C-22 24 12 31 21 7 C4 14 -10 -6 2 -22 Z', style);
 
 export const droplet = shape(
