@@ -26,6 +26,19 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['phone/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'expo-iap',
+          importNames: ['kitApi', 'useIAP', 'verifyPurchase', 'verifyPurchaseWithProvider'],
+          message: 'These can send a purchase over the network, and nothing may leave the phone.',
+        },
+      ],
+    },
+  },
+  {
     files: ['**/*.js', 'test/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },

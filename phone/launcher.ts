@@ -1,0 +1,9 @@
+import { nativePhone } from '../modules/touch-lock';
+import type { Launcher } from '../src/ports/launcher';
+
+export const launcher: Launcher = {
+  listApps: () => nativePhone.listApps(),
+  getAppIcon: (packageName) => nativePhone.getAppIcon(packageName),
+  addTile: () => nativePhone.addTile(),
+  addWidget: () => nativePhone.addWidget(),
+};
