@@ -25,6 +25,7 @@ module.exports = {
       preset: 'jest-expo/android',
       testMatch: ['<rootDir>/test/**/*.test.tsx'],
       resolver: 'react-native-worklets/jest/resolver.js',
+      transform: { '\\.mjs$': 'babel-jest' },
       setupFiles: ['<rootDir>/test/screens/setup.js', 'react-native-gesture-handler/jestSetup.js'],
       transformIgnorePatterns: [
         `/node_modules/(?!(${untranspiled.join('|')}))`,
