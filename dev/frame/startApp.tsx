@@ -1,0 +1,39 @@
+// The browser's entry to the app: what index.ts does on a phone, with the stand-ins handed in.
+import './frame.css';
+
+import { createRoot } from 'react-dom/client';
+
+import { createApp } from '../../src/app/createApp';
+import type { Desk } from '../desk/desk';
+import { rootElement, systemBars } from '../page';
+import { createStandIns } from '../standIns';
+import { runErrands } from './errands';
+
+function followDisplay({ phone, extras }: Desk) {
+  const page = document.documentElement;
+  page.lang = extras.language;
+  page.classList.toggle('large-text', extras.largeText);
+  page.style.setProperty('--system-bars', systemBars(phone.display));
+}
+
+export async function startApp() {
+  const { desk } = window.parent;
+  const life = desk?.app;
+  if (!life) return location.replace('/');
+
+  await runErrands({ desk, life });
+  const { Root, syncInBackground } = createApp(createStandIns({ desk, life }));
+  const root = createRoot(rootElement());
+  const activity = <Root />;
+
+  let revision = NaN;
+  life.pulses.subscribe(() => {
+    if (revision === desk.revision) return;
+    revision = desk.revision;
+    followDisplay(desk);
+    root.render(life.hasActivity && activity);
+    if (life.deliveries.delete('wakeUp')) {
+      syncInBackground().then(() => (life.backgroundSyncs += 1), console.warn);
+    }
+  });
+}

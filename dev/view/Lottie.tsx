@@ -1,0 +1,40 @@
+import { DotLottieReact, type DotLottie } from '@lottiefiles/dotlottie-react';
+import { useEffect, useState } from 'react';
+
+const files = require.context('../../assets/animations', false, /\.json$/);
+const reducedMotion = matchMedia('(prefers-reduced-motion: reduce)');
+const renderConfig = { autoResize: true };
+
+interface Props {
+  /** A file in assets/animations. */
+  name: string;
+  loop: boolean;
+  paused?: boolean;
+}
+
+/** Under reduced motion it does as Lottie does on Android: a one-off jumps to its last frame. */
+export function Lottie({ name, loop, paused = false }: Props) {
+  const [player, setPlayer] = useState<DotLottie | null>(null);
+
+  useEffect(() => {
+    if (!player) return;
+    const follow = () => {
+      if (reducedMotion.matches) player.setFrame(loop ? 0 : player.totalFrames - 1);
+      else if (paused) player.pause();
+      else player.play();
+    };
+    if (player.isLoaded) follow();
+    player.addEventListener('load', follow);
+    return () => player.removeEventListener('load', follow);
+  }, [player, loop, paused]);
+
+  return (
+    <DotLottieReact
+      aria-hidden
+      data={files<Record<string, unknown>>(`./${name}.json`)}
+      loop={loop}
+      renderConfig={renderConfig}
+      dotLottieRefCallback={setPlayer}
+    />
+  );
+}

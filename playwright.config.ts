@@ -1,0 +1,52 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+const port = process.env.PORT ?? '8091';
+const baseURL = `http://localhost:${port}`;
+
+function findChromium() {
+  const chosen = process.env.CHROMIUM;
+  const names = chosen ? [chosen] : ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
+  const found = names.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (found) return found;
+  console.error(
+    `Chromium was not found ${chosen ? `at CHROMIUM (${chosen})` : 'on PATH'}. ` +
+      'The browser tests need it: install it, or set CHROMIUM to the path of Chromium or Chrome.',
+  );
+  process.exit(1);
+}
+
+export default defineConfig({
+  testDir: 'test/browser',
+  testMatch: '*.spec.ts',
+  fullyParallel: true,
+  workers: 2,
+  reporter: 'list',
+  // These only bound a failure. No test waits for time to pass, since each holds the phone's clock.
+  timeout: 240_000,
+  expect: { timeout: 30_000 },
+  use: {
+    baseURL,
+    actionTimeout: 30_000,
+    // Room for the usual phone at one pixel to the dp.
+    viewport: { width: 1280, height: 960 },
+    // Lottie draws on the processor, which the tests need for themselves.
+    contextOptions: { reducedMotion: 'reduce' },
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost'],
+    },
+  },
+  webServer: {
+    command: `npm run dev -- --port ${port}`,
+    url: baseURL,
+    // Naming a port is how one asks for a server that is running already.
+    reuseExistingServer: 'PORT' in process.env,
+    timeout: 600_000,
+  },
+  projects: [
+    { name: 'bundle', testMatch: 'support/bundle.setup.ts', timeout: 900_000 },
+    { name: 'chromium', dependencies: ['bundle'] },
+  ],
+});
