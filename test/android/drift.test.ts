@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 
 import { locales, sourceLocale } from '../../lingui.config';
+import { presetIds } from '../../src/rules/moments';
 import { engine, found, moduleResources, read, shell, shellFile, unionIn } from './sources';
 
 const binding = read('modules/touch-lock/index.ts');
@@ -70,6 +71,11 @@ test('a request to add the tile or widget is answered in the words of the port',
   expect(found(shellFile('AddRequests'), /"(\w+)"/g)).toEqual(
     unionIn('src/ports/launcher.ts', 'AddResult'),
   );
+});
+
+test("each preset's shortcut has its own icon", () => {
+  const ownIcon = /"(\w+)" -> R\.drawable\.touch_lock_shortcut_\1$/gm;
+  expect(found(shell, ownIcon)).toEqual([...presetIds].sort());
 });
 
 test('the shell and lottie-react-native ask for one version of Lottie', () => {
