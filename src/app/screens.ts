@@ -15,9 +15,12 @@ export const tabScreens = list<TabRoutes>({
 });
 
 export const stackScreens = list<Omit<StackRoutes, 'Tabs'>>({
+  BabysitterCard: () => require('../features/cards/BabysitterCardScreen').BabysitterCardScreen,
+  MilestoneCard: () => require('../features/cards/MilestoneCardScreen').MilestoneCardScreen,
   Onboarding: () => require('../features/onboarding/OnboardingScreen').OnboardingScreen,
   Permissions: () => require('../features/permissions/PermissionsScreen').PermissionsScreen,
   PhoneCheck: () => require('../features/phoneCheck/PhoneCheckScreen').PhoneCheckScreen,
   Practice: () => require('../features/practice/PracticeScreen').PracticeScreen,
   Setup: () => require('../features/permissions/SetupScreen').SetupScreen,
+  WeeklyCard: () => require('../features/cards/WeeklyCardScreen').WeeklyCardScreen,
 });

@@ -8,7 +8,9 @@ export type NameProblem = 'empty' | 'tooLong' | 'notOneEmoji';
 const MAX_CODE_UNITS_PER_CHARACTER = 32;
 
 const visible = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
-const pictorial = /\p{Extended_Pictographic}|\p{Regional_Indicator}|\u20E3/u;
+
+export const isEmoji = (grapheme: string) =>
+  /\p{Extended_Pictographic}|\p{Regional_Indicator}|\u20E3/u.test(grapheme);
 
 /** One trimmed line, whose length is counted as a person counts characters. */
 export const nameSchema = (maxLength: number) =>
@@ -29,9 +31,7 @@ export const emojiSchema = v.pipe(
   v.trim(),
   v.check(
     (text) =>
-      text.length <= MAX_CODE_UNITS_PER_CHARACTER &&
-      countGraphemes(text) === 1 &&
-      pictorial.test(text),
+      text.length <= MAX_CODE_UNITS_PER_CHARACTER && countGraphemes(text) === 1 && isEmoji(text),
     'notOneEmoji' satisfies NameProblem,
   ),
 );

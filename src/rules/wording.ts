@@ -4,7 +4,7 @@ import type { WeeklyNotice } from '../ports/notifier';
 import type { PresetId } from './moments';
 import type { WeeklyNote } from './weeklyNotes';
 
-type NoteFigures = Pick<WeeklyNote, 'minutes' | 'taps' | 'calmEnds'>;
+export type NoteFigures = Pick<WeeklyNote, 'minutes' | 'taps' | 'calmEnds'>;
 
 /** The words that the data layer is handed. It stores none of them. */
 export interface Wording {

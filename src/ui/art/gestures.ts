@@ -8,7 +8,7 @@ import { paint } from './paint';
 import { box, disc, flat, inked, line, pen } from './shapes';
 
 // A tile of its own keeps the ink visible on any ground.
-const tile = (...parts: Drawing[]) =>
+export const tile = (...parts: Drawing[]) =>
   picture(200, 200, box(0, 0, 200, 200, 36, flat(paint.mist)), ...parts);
 
 const target = ghost({});
