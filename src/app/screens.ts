@@ -22,5 +22,6 @@ export const stackScreens = list<Omit<StackRoutes, 'Tabs'>>({
   PhoneCheck: () => require('../features/phoneCheck/PhoneCheckScreen').PhoneCheckScreen,
   Practice: () => require('../features/practice/PracticeScreen').PracticeScreen,
   Setup: () => require('../features/permissions/SetupScreen').SetupScreen,
+  Stickers: () => require('../features/stickers/StickersScreen').StickersScreen,
   WeeklyCard: () => require('../features/cards/WeeklyCardScreen').WeeklyCardScreen,
 });

@@ -23,8 +23,7 @@ function Letters({ text, x, y, anchor, shaped, font, size, colour }: Lettering) 
   // The family names the weight. With a bold `fontWeight` too, Android would miss the loaded font.
   return (
     <Text
-      x={x}
-      y={y}
+      transform={`translate(${x} ${y})`}
       textAnchor={anchor}
       fontFamily={`${font}, sans-serif`}
       fontSize={size}

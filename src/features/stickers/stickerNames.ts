@@ -1,0 +1,36 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+
+/** By file in assets/stickers, in the pack's order. The pack's own descriptions are English only. */
+export const stickerNames: Record<string, MessageDescriptor> = {
+  'hug.webp': msg`Big hug`,
+  'love.webp': msg`Love you`,
+  'tantrum.webp': msg`Big feelings`,
+  'laughing.webp': msg`So funny`,
+  'poorly.webp': msg`Feeling poorly`,
+  'super-parent.webp': msg`Super parent`,
+  'thank-you.webp': msg`Thank you`,
+  'all-good.webp': msg`All good`,
+  'good-morning.webp': msg`Good morning`,
+  'story.webp': msg`Story time`,
+  'good-night.webp': msg`Good night`,
+  'finally-asleep.webp': msg`Finally asleep`,
+  'three-am.webp': msg`Wide awake`,
+  'flat-battery.webp': msg`Flat battery`,
+  'coffee.webp': msg`Coffee first`,
+  'snack.webp': msg`Snack time`,
+  'messy-dinner.webp': msg`Messy dinner`,
+  'cooking.webp': msg`Pancakes`,
+  'birthday.webp': msg`Happy birthday`,
+  'on-our-way.webp': msg`On our way`,
+  'running-late.webp': msg`Running late`,
+  'park.webp': msg`At the park`,
+  'puddles.webp': msg`Puddles`,
+  'five-more-minutes.webp': msg`Five more minutes`,
+  'cartoon-time.webp': msg`Cartoon time`,
+  'bath.webp': msg`Bath time`,
+  'brush-teeth.webp': msg`Clean teeth`,
+  'nappy.webp': msg`Nappy alert`,
+  'laundry.webp': msg`Laundry day`,
+  'shopping.webp': msg`At the shops`,
+};
