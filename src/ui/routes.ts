@@ -19,9 +19,11 @@ export type StackRoutes = {
   Permissions: undefined;
   Practice: undefined;
   PhoneCheck: undefined;
+  Diagnostics: undefined;
   PinApps: undefined;
-  /** With no id, a new one. */
-  MomentEditor: { momentId: string } | undefined;
+  /** With no id, a new one. `picked` is what MomentApp hands back. */
+  MomentEditor: { momentId?: string; picked?: StackRoutes['MomentApp'] } | undefined;
+  MomentApp: { targetPackage: string | null };
   /** With no id, a new one. */
   ChildEditor: { childId: string } | undefined;
   Premium: undefined;

@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from './Card';
+import { Text } from './Text';
+
+/** A card of things to read, each a `Fact`. */
+export function Facts({ children }: { children: ReactNode }) {
+  return <Card role="list">{children}</Card>;
+}
+
+export function Fact({ label, children }: { label: string; children: string | ReactElement }) {
+  return (
+    <View accessible role="listitem" style={styles.fact}>
+      <Text colour="inkSoft" style={styles.label}>
+        {label}
+      </Text>
+      {typeof children === 'string' ? (
+        <Text variant="label" style={styles.value}>
+          {children}
+        </Text>
+      ) : (
+        children
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fact: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
+  label: { flexGrow: 1, maxWidth: '100%' },
+  value: { maxWidth: '100%' },
+});
