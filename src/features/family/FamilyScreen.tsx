@@ -1,0 +1,52 @@
+import { useLingui } from '@lingui/react/macro';
+import { Fragment, useState } from 'react';
+import { useQuery } from '../../data/react';
+import { Ghost } from '../../ui/art/Ghost';
+import { useAppNavigation } from '../../ui/routes';
+import { TabScreen } from '../../ui/Screen';
+import { EmptyState, Loaded } from '../../ui/States';
+import { ChildSelector } from './ChildSelector';
+import { RecentHandOvers } from './RecentHandOvers';
+import { WeekCard } from './WeekCard';
+import { WeeklyNotes } from './WeeklyNotes';
+import { WeekTotals } from './WeekTotals';
+
+export function FamilyScreen() {
+  const { t } = useLingui();
+  const navigation = useAppNavigation();
+  // Looking at a child's week does not make them the one who is handed the phone.
+  const [childId, setChildId] = useState<string | null>(null);
+  const family = useQuery('family', childId);
+
+  return (
+    <TabScreen tab="family" title={t`Family`}>
+      <Loaded query={family}>
+        {({ children, child, days, totals, sessions, hasHistory }) => (
+          <>
+            <ChildSelector {...children} shown={child} onChange={setChildId} />
+            {hasHistory ? (
+              <>
+                <WeekCard days={days} totals={totals} goal={child.dailyGoalMinutes} />
+                <WeekTotals {...totals} />
+                <Fragment key={child.id}>
+                  <RecentHandOvers sessions={sessions} today={days.at(-1)?.date} />
+                  <WeeklyNotes childId={child.id} />
+                </Fragment>
+              </>
+            ) : (
+              <EmptyState
+                picture={<Ghost pose="searching" size={120} />}
+                title={t`No hand-overs yet`}
+                message={t`After the first one, you will see screen time, caught taps and calm endings here.`}
+                action={{
+                  label: t`Choose a moment`,
+                  onPress: () => navigation.navigate('Tabs', { screen: 'Moments' }),
+                }}
+              />
+            )}
+          </>
+        )}
+      </Loaded>
+    </TabScreen>
+  );
+}

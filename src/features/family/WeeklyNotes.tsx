@@ -1,0 +1,67 @@
+import { useLingui } from '@lingui/react/macro';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { NoteView } from '../../data/queries/family';
+import { useQuery } from '../../data/react';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { useAppNavigation } from '../../ui/routes';
+import { Section } from '../../ui/Section';
+import { Loaded } from '../../ui/States';
+import { Text } from '../../ui/Text';
+import { useFormat } from '../../ui/useFormat';
+
+export function WeeklyNotes({ childId }: { childId: string }) {
+  const { t } = useLingui();
+  const [pages, setPages] = useState(1);
+  const query = useQuery('notes', childId, pages);
+  const title = t`Weekly notes`;
+
+  return (
+    <Section title={title}>
+      <Loaded query={query}>
+        {({ notes }) =>
+          notes.length === 0 ? (
+            <Text colour="inkSoft">{t`The first note arrives on Sunday evening.`}</Text>
+          ) : (
+            <View role="list" aria-label={title} style={styles.notes}>
+              {notes.map((note) => (
+                <Note key={note.id} {...note} />
+              ))}
+            </View>
+          )
+        }
+      </Loaded>
+      {query.value?.hasMore && (
+        <Button label={t`Show earlier notes`} kind="quiet" onPress={() => setPages(pages + 1)} />
+      )}
+    </Section>
+  );
+}
+
+function Note({ id, weekStart, text }: NoteView) {
+  const { t } = useLingui();
+  const navigation = useAppNavigation();
+  const date = useFormat().date(weekStart, { day: 'numeric', month: 'long', year: 'numeric' });
+  return (
+    <Card role="listitem" style={styles.note}>
+      <Text variant="label">{t`Week of ${date}`}</Text>
+      <Text colour="inkSoft">{text}</Text>
+      <View style={styles.share}>
+        <Button
+          label={t`Share`}
+          kind="quiet"
+          icon={Share2}
+          onPress={() => navigation.navigate('WeeklyCard', { noteId: id })}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  notes: { gap: 12 },
+  note: { gap: 4, paddingBottom: 4 },
+  share: { alignSelf: 'flex-end', marginRight: -12 },
+});

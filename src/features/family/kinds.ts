@@ -1,0 +1,23 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import type { SessionKind } from '../../rules/sessions';
+import type { Colour } from '../../ui/theme';
+
+interface Look {
+  name: MessageDescriptor;
+  fill: Colour;
+  outline: Colour;
+  outlineStyle: 'solid' | 'dotted';
+}
+
+/** Filled, outlined and dotted, so that they can be told apart without their colours. */
+export const kinds: Record<SessionKind, Look> = {
+  watching: { name: msg`Watching`, fill: 'action', outline: 'action', outlineStyle: 'solid' },
+  call: { name: msg`Calls`, fill: 'mint', outline: 'onMint', outlineStyle: 'solid' },
+  listening: {
+    name: msg`Listening, screen dark`,
+    fill: 'apricot',
+    outline: 'onApricot',
+    outlineStyle: 'dotted',
+  },
+};
