@@ -1,0 +1,57 @@
+import { useLingui } from '@lingui/react/macro';
+import { useState } from 'react';
+import { useQuery } from '../../data/react';
+import type { BillingPeriod } from '../../ports/entitlementProvider';
+import { Button } from '../../ui/Button';
+import { StackScreen } from '../../ui/Screen';
+import { Loaded } from '../../ui/States';
+import { Text } from '../../ui/Text';
+import { Features } from './Features';
+import { Offers } from './Offers';
+import { offerWords } from './offerWords';
+import { Standing } from './Standing';
+import { useStore } from './useStore';
+
+export function PremiumScreen() {
+  const { t } = useLingui();
+  const premium = useQuery('premium');
+  const { shelf, buy, restore } = useStore();
+  const [period, setPeriod] = useState<BillingPeriod>('yearly');
+
+  // The two plans are separate products, so Play would sell a subscriber the other one as well.
+  const mayBuy = premium.value && premium.value.stage !== 'paid' && shelf.value?.held === 'none';
+  const offers = mayBuy ? (shelf.value?.offers ?? []) : [];
+  const offer = offers.find((each) => each.period === period) ?? offers[0];
+
+  return (
+    <StackScreen
+      title={t`Premium`}
+      footer={
+        offer && (
+          <>
+            <Button label={t`Subscribe`} onPress={() => buy(offer.period)} />
+            <Text variant="caption" centred>
+              {t(offerWords(offer).terms)}
+            </Text>
+          </>
+        )
+      }
+    >
+      <Loaded query={premium}>
+        {(status) => (
+          <>
+            <Standing {...status} />
+            <Features />
+            {status.stage !== 'paid' && (
+              <Offers shelf={shelf} chosen={offer?.period} onChoose={setPeriod} />
+            )}
+            <Button label={t`Restore`} kind="quiet" onPress={restore} />
+            <Text variant="caption" centred>
+              {t`Google Play takes the payment. Cancel there at any time, under Payments and subscriptions, and keep Premium for the time you paid for. The lock itself stays free.`}
+            </Text>
+          </>
+        )}
+      </Loaded>
+    </StackScreen>
+  );
+}
