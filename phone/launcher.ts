@@ -1,3 +1,5 @@
+import { Linking } from 'react-native';
+
 import { nativePhone } from '../modules/touch-lock';
 import type { Launcher } from '../src/ports/launcher';
 
@@ -6,4 +8,7 @@ export const launcher: Launcher = {
   getAppIcon: (packageName) => nativePhone.getAppIcon(packageName),
   addTile: () => nativePhone.addTile(),
   addWidget: () => nativePhone.addWidget(),
+  async openSubscriptions() {
+    await Linking.openURL('https://play.google.com/store/account/subscriptions');
+  },
 };

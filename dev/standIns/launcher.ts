@@ -32,4 +32,14 @@ export const pretendLauncher = ({ desk }: Link): Launcher => ({
     }).then((widgetAdded) => desk.set({ widgetAdded }));
     return Promise.resolve('asked');
   },
+  async openSubscriptions() {
+    const cancelled = await askYesOrNo(desk, {
+      from: 'Pretend store',
+      title: 'Subscriptions',
+      message: 'If you cancel, Premium lasts for the time that was paid for.',
+      yes: 'Cancel subscription',
+      no: 'Close',
+    });
+    if (cancelled) desk.set({ subscription: { status: 'none' } });
+  },
 });

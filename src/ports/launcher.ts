@@ -14,4 +14,6 @@ export interface Launcher {
   getAppIcon(packageName: string): Promise<string | null>;
   addTile(): Promise<AddResult>;
   addWidget(): Promise<AddResult>;
+  /** The store's page for cancelling, to which Play requires a link. */
+  openSubscriptions(): Promise<void>;
 }

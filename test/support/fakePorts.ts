@@ -98,6 +98,7 @@ class FakeLauncher implements Launcher {
     );
   addTile = () => Promise.resolve(this.addResult);
   addWidget = () => Promise.resolve(this.addResult);
+  openSubscriptions = () => Promise.resolve();
 }
 
 class FakeNotifier implements Notifier {

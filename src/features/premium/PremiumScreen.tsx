@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useQuery } from '../../data/react';
 import type { BillingPeriod } from '../../ports/entitlementProvider';
 import { Button } from '../../ui/Button';
+import { usePorts } from '../../ui/ports';
 import { StackScreen } from '../../ui/Screen';
 import { Loaded } from '../../ui/States';
 import { Text } from '../../ui/Text';
@@ -14,6 +15,7 @@ import { useStore } from './useStore';
 
 export function PremiumScreen() {
   const { t } = useLingui();
+  const { launcher } = usePorts();
   const premium = useQuery('premium');
   const { shelf, buy, restore } = useStore();
   const [period, setPeriod] = useState<BillingPeriod>('yearly');
@@ -44,6 +46,13 @@ export function PremiumScreen() {
             <Features />
             {status.stage !== 'paid' && (
               <Offers shelf={shelf} chosen={offer?.period} onChoose={setPeriod} />
+            )}
+            {status.stage !== 'free' && (
+              <Button
+                label={t`Manage or cancel`}
+                kind="secondary"
+                onPress={() => launcher.openSubscriptions()}
+              />
             )}
             <Button label={t`Restore`} kind="quiet" onPress={restore} />
             <Text variant="caption" centred>
