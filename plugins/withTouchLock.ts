@@ -23,6 +23,12 @@ function replacingByName<Element extends Named>(present: Element[] = [], added: 
   return [...present.filter(({ $ }) => !names.has($['android:name'])), ...added];
 }
 
+function distinct<Element>(elements: Element[]) {
+  return elements.filter(
+    (element, at) => elements.findIndex((other) => isDeepStrictEqual(other, element)) === at,
+  );
+}
+
 function merge(whole: Manifest, part: Partial<Manifest['manifest']>) {
   const { manifest } = whole;
   manifest['uses-permission'] = replacingByName(
@@ -30,11 +36,14 @@ function merge(whole: Manifest, part: Partial<Manifest['manifest']>) {
     part['uses-permission'],
   );
 
-  for (const query of part.queries ?? []) {
-    if (!manifest.queries.some((known) => isDeepStrictEqual(known, query))) {
-      manifest.queries.push(query);
-    }
-  }
+  const queries = [...manifest.queries, ...(part.queries ?? [])];
+  manifest.queries = [
+    {
+      intent: distinct(queries.flatMap((query) => query.intent ?? [])),
+      package: distinct(queries.flatMap((query) => query.package ?? [])),
+      provider: distinct(queries.flatMap((query) => query.provider ?? [])),
+    },
+  ];
 
   const application: Application = AndroidConfig.Manifest.getMainApplicationOrThrow(whole);
   const added: Application = part.application?.[0] ?? {};

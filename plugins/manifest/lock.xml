@@ -46,7 +46,7 @@
       android:foregroundServiceType="specialUse">
       <property
         android:name="android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE"
-        android:value="Holds the parent's volume limit and fades the sound at the end of a timer, while a touch lock that the parent started lies over another app." />
+        android:value="Holds a volume limit and fades the sound at the end of a timer, while a touch lock that the parent started lies over another app." />
     </service>
 
     <service android:name="expo.modules.touchlock.shell.SyncService" android:exported="false" />
