@@ -17,6 +17,8 @@ const Part = memo(function Part({ drawing }: { drawing: Drawing }) {
       />
     );
   }
+  // On Android, any group that is not opaque costs a bitmap the size of the whole canvas.
+  if (drawing.opacity === 0) return null;
   return (
     <G transform={svgTransform(drawing)} opacity={drawing.opacity}>
       {drawing.parts.map(toElement)}

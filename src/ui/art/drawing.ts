@@ -12,7 +12,7 @@ export interface Shape extends Style {
 }
 
 /** Scales, then turns clockwise by degrees, then moves. */
-export interface Placement {
+interface Placement {
   x: number;
   y: number;
   turn: number;

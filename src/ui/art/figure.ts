@@ -5,7 +5,7 @@ import { paint } from './paint';
 import { flat, inked, line, pen, shape } from './shapes';
 
 /** Where a hand is: x runs outwards from the middle of the body, so an arm suits either side. */
-export interface Arm {
+interface Arm {
   x: number;
   y: number;
   /** Across the body and over what it holds, rather than out to the side. */
