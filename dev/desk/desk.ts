@@ -90,11 +90,10 @@ export class Desk {
   /** Back goes to the window in front first, which may have a use for it. */
   navigate(way: Navigation) {
     const { state, shielded, foreground } = this.phone;
-    if (way === 'back' && !shielded && !state.shadeOpen) {
-      if (this.dialog) return this.dialog.dismiss();
-      if (foreground === packages.ours && this.app?.takesBack()) return;
-    }
-    this.phone.navigate(way);
+    const toWindow =
+      way === 'back' && !shielded && !state.shadeOpen && foreground === packages.ours;
+    if (toWindow && this.dialog) this.dialog.dismiss();
+    else if (!toWindow || !this.app?.takesBack()) this.phone.navigate(way);
   }
 
   /** Resolves with `ifDismissed` unless the dialog calls `close` with an answer. */

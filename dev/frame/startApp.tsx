@@ -19,7 +19,10 @@ function followDisplay({ phone, extras }: Desk) {
 export async function startApp() {
   const { desk } = window.parent;
   const life = desk?.app;
-  if (!life) return location.replace('/');
+  if (!life) {
+    location.replace('/');
+    return;
+  }
 
   await runErrands({ desk, life });
   const { Root, syncInBackground } = createApp(createStandIns({ desk, life }));

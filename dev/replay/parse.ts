@@ -5,8 +5,8 @@ import { scenarioSchema, type Scenario } from './format';
 const named = v.object({ name: v.string() });
 
 /** Such as `steps[2].x: This field is missing`. */
-function describe({ path = [], type, expected, received, message }: v.BaseIssue<unknown>) {
-  const field = path
+function describe({ path, type, expected, received, message }: v.BaseIssue<unknown>) {
+  const field = (path ?? [])
     .map(({ key }) => (typeof key === 'number' ? `[${key}]` : `.${String(key)}`))
     .join('')
     .slice(1);

@@ -25,46 +25,57 @@ export class Performer {
 
   constructor(private readonly phone: PretendPhone) {}
 
-  perform(step: Step): void {
+  perform(step: Step) {
     const { phone } = this;
     switch (step.do) {
       case 'tap':
-        return this.tap(this.onScreen(step));
+        this.tap(this.onScreen(step));
+        break;
       case 'down':
       case 'move':
       case 'up':
-        return this.touch(step.do, step.finger, this.onScreen(step));
+        this.touch(step.do, step.finger, this.onScreen(step));
+        break;
       case 'keyDown':
-        return phone.keys.down(step.key);
+        phone.keys.down(step.key);
+        break;
       case 'keyUp':
-        return phone.keys.up(step.key);
+        phone.keys.up(step.key);
+        break;
       case 'back':
       case 'home':
       case 'recents':
       case 'shade':
-        return phone.navigate(step.do);
+        phone.navigate(step.do);
+        break;
       case 'power':
-        return phone.power.press();
+        phone.power.press();
+        break;
       case 'enterPin':
-        return phone.power.enterPin();
+        phone.power.enterPin();
+        break;
       case 'open':
-        return step.app === 'keyboard'
-          ? phone.set({ keyboardOpen: true })
-          : phone.apps.open(packages[step.app]);
+        if (step.app === 'keyboard') phone.set({ keyboardOpen: true });
+        else phone.apps.open(packages[step.app]);
+        break;
       case 'ring':
-        return phone.calls.ring();
+        phone.calls.ring();
+        break;
       case 'stopRinging':
-        return phone.calls.hangUp();
+        phone.calls.hangUp();
+        break;
       case 'rotate':
-        return phone.rotate();
+        phone.rotate();
+        break;
       case 'setClock':
-        return phone.moveWallClock(step.byMs);
+        phone.moveWallClock(step.byMs);
+        break;
       case 'revoke':
-        return phone.set(
-          step.permission === 'overlay' ? { overlay: false } : { accessibility: 'off' },
-        );
+        phone.set(step.permission === 'overlay' ? { overlay: false } : { accessibility: 'off' });
+        break;
       case 'kill':
-        return phone.kill();
+        phone.kill();
+        break;
     }
   }
 

@@ -47,7 +47,10 @@ class WriteThroughAdapter extends LokiJSAdapter {
   }
 
   private writeThrough(write: (written: ResultCallback<void>) => void, done: ResultCallback<void>) {
-    if (this.desk.phone.state.diskFull) return done({ error: new Error('The disk is full.') });
+    if (this.desk.phone.state.diskFull) {
+      done({ error: new Error('The disk is full.') });
+      return;
+    }
     write((result) => {
       this.save().then(
         () => done(result),

@@ -53,7 +53,11 @@ export function Handset() {
 
   return (
     <main className="stage" ref={stage} aria-label="Pretend phone">
-      <div ref={body} className={heldSideways ? 'handset sideways' : 'handset'} style={{ scale }}>
+      <div
+        ref={body}
+        className={heldSideways ? 'handset sideways' : 'handset'}
+        style={scale < 1 ? { transform: `scale(${scale})` } : undefined}
+      >
         <div
           className="glass"
           style={heldSideways ? { width: size.height, height: size.width } : size}
