@@ -1,5 +1,5 @@
 import { getLocales } from 'expo-localization';
-import { AppState, BackHandler } from 'react-native';
+import { AccessibilityInfo, AppState, BackHandler } from 'react-native';
 import {
   getApiLevel,
   getManufacturer,
@@ -33,4 +33,5 @@ export const device: Device = {
     const subscription = BackHandler.addEventListener('hardwareBackPress', handler);
     return () => subscription.remove();
   },
+  setAccessibilityFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
 };

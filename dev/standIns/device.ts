@@ -27,4 +27,11 @@ export const pretendDevice = ({ desk, life }: Link): Device => ({
     life.backHandlers.add(handler);
     return () => void life.backHandlers.delete(handler);
   },
+  setAccessibilityFocus(view) {
+    // React Native for Web's host instances are DOM elements.
+    const element = view as unknown as HTMLElement;
+    element.tabIndex = -1;
+    element.style.outline = 'none';
+    element.focus({ preventScroll: true });
+  },
 });

@@ -1,3 +1,4 @@
+import type { HostInstance } from 'react-native';
 import type { Unsubscribe } from './subscription';
 
 export interface DeviceFacts {
@@ -18,4 +19,6 @@ export interface Device {
   onFrontChange(listener: (inFront: boolean) => void): Unsubscribe;
   /** Android's Back. The newest handler is asked first; if none returns true, the app is left. */
   onBack(handler: () => boolean): Unsubscribe;
+  /** Moves the screen reader's focus to `view`, which must be `accessible`. */
+  setAccessibilityFocus(view: HostInstance): void;
 }

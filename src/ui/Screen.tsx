@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -35,8 +35,8 @@ interface TabPage extends Page {
   subtitle?: string;
 }
 
-/** In dp at the ordinary text size. On a lower screen a fixed footer would crowd out the content. */
-const ROOM_FOR_FOOTER = 480;
+/** Window height in dp at font scale 1. Below it, the footer scrolls with the content. */
+const MIN_HEIGHT_FOR_FIXED_FOOTER = 480;
 
 /** One of the four tabs. It opens with a scene, like a page of a picture book. */
 export function TabScreen({ tab, title, subtitle, trailing, children, ...body }: TabPage) {
@@ -83,12 +83,15 @@ interface BarePage extends Body {
   aboveTabBar?: boolean;
 }
 
-/** Safe areas, the keyboard, scrolling and a footer, under a header of the caller's own. */
+/** Base layout: safe-area insets, keyboard avoidance, scrolling, and an optional header and footer. */
 export function BareScreen({ header, footer, scrolls = true, aboveTabBar, children }: BarePage) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
-  const footerScrolls = scrolls && height / fontScale < ROOM_FOR_FOOTER;
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const contentOverflows = !scrolls || contentHeight - sizes.margin > viewportHeight;
+  const footerScrolls = scrolls && height / fontScale < MIN_HEIGHT_FOR_FIXED_FOOTER;
   const actions = footer && <View style={styles.footer}>{footer}</View>;
   const safeArea = {
     paddingTop: insets.top,
@@ -99,19 +102,35 @@ export function BareScreen({ header, footer, scrolls = true, aboveTabBar, childr
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset, so that padding must not be added twice.
+      keyboardVerticalOffset={-safeArea.paddingBottom}
       style={[styles.fill, { backgroundColor: palette.ground }]}
     >
       <View style={[styles.fill, safeArea]}>
         {header && <View style={styles.header}>{header}</View>}
         {scrolls ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.grow}
+            onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+            onContentSizeChange={(_, newHeight) => setContentHeight(newHeight)}
+          >
             <View style={styles.content}>{children}</View>
             {footerScrolls && actions}
           </ScrollView>
         ) : (
           <View style={[styles.content, styles.list]}>{children}</View>
         )}
-        {!footerScrolls && actions}
+        {!footerScrolls && actions && (
+          <View
+            style={{
+              borderTopWidth: 1,
+              borderTopColor: contentOverflows ? palette.line : palette.ground,
+            }}
+          >
+            {actions}
+          </View>
+        )}
       </View>
     </KeyboardAvoidingView>
   );

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -12,6 +12,7 @@ import {
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
+import { usePorts } from './ports';
 import { SheetLayer } from './SheetHost';
 import { Text } from './Text';
 import { column, sizes, usePalette } from './theme';
@@ -24,6 +25,9 @@ interface Props {
   children: ReactNode;
 }
 
+/** Touches are ignored for this long after opening, so a double press cannot activate a button. */
+const INPUT_DELAY_MS = 350;
+
 /** A short question over the screen. It is open for as long as it is rendered. */
 export function Sheet(props: Props) {
   return (
@@ -35,29 +39,44 @@ export function Sheet(props: Props) {
 
 function Panel({ title, onClose, children }: Props) {
   const { t } = useLingui();
+  const { device } = usePorts();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const drop = useSharedValue(48);
-  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+  const offsetY = useSharedValue(48);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
+  const [interactive, setInteractive] = useState(false);
+  const titleRef = useRef<View>(null);
   useBack(onClose);
+
   useEffect(() => {
     Keyboard.dismiss();
-    drop.set(withTiming(0, { duration: 180 }));
-  }, [drop]);
+    offsetY.set(withTiming(0, { duration: 180 }));
+    const timer = setTimeout(() => setInteractive(true), INPUT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [offsetY]);
 
+  // SheetHost hides the previously focused control. A new `title` means new content in the same sheet.
+  useEffect(() => {
+    if (interactive && titleRef.current) device.setAccessibilityFocus(titleRef.current);
+  }, [device, interactive, title]);
+
+  const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.scrim, !interactive && styles.inert, safeArea]}
+    >
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <Animated.View
         role="dialog"
         aria-modal
         aria-label={title}
-        style={[styles.panel, { backgroundColor: palette.ground }, rising]}
+        style={[styles.panel, { backgroundColor: palette.ground }, slideStyle]}
       >
         <View style={styles.header}>
-          <Text variant="heading" aria-live="polite" style={styles.title}>
-            {title}
-          </Text>
+          <View ref={titleRef} accessible style={styles.title}>
+            <Text variant="heading">{title}</Text>
+          </View>
           <IconButton label={t`Close`} icon={X} colour="inkSoft" onPress={onClose} />
         </View>
         <ScrollView
@@ -79,6 +98,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     backgroundColor: '#0E0A22A6',
   },
+  inert: { pointerEvents: 'box-only' },
   panel: {
     ...column,
     flexShrink: 1,

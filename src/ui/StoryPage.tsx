@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from './Text';
 
 interface Props {
@@ -9,12 +9,16 @@ interface Props {
   children?: ReactNode;
 }
 
-/** A picture over a few words, filling the screen. Screen readers hear the words as they change. */
+/** In dp at font scale 1. */
+const MAX_TEXT_WIDTH = 330;
+
+/** A centred illustration above a title and message, which form a live region. */
 export function StoryPage({ picture, title, message, children }: Props) {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.page}>
       <View style={styles.picture}>{picture}</View>
-      <View aria-live="polite" style={styles.words}>
+      <View aria-live="polite" style={[styles.text, { maxWidth: MAX_TEXT_WIDTH * fontScale }]}>
         <Text variant="title" centred>
           {title}
         </Text>
@@ -30,5 +34,5 @@ export function StoryPage({ picture, title, message, children }: Props) {
 const styles = StyleSheet.create({
   page: { flexGrow: 1, justifyContent: 'center', gap: 20 },
   picture: { width: '100%', maxWidth: 400, alignSelf: 'center', alignItems: 'center' },
-  words: { gap: 8 },
+  text: { width: '100%', alignSelf: 'center', gap: 8 },
 });

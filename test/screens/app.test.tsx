@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { journalRecord } from '../support/fakeTouchLock';
-import { happen, newPhone, openApp, openHome, press } from './openApp';
+import { newPhone, openApp, openHome, press, runAndFlush } from './openApp';
 
 const comeBack = async ({ device }) => {
-  await happen(() => device.setInFront(false));
-  await happen(() => device.setInFront(true));
+  await runAndFlush(() => device.setInFront(false));
+  await runAndFlush(() => device.setInFront(true));
 };
 
 afterEach(() => jest.restoreAllMocks());
@@ -22,13 +22,13 @@ test('Home follows a hand-over from placed to unlocked', async () => {
   await press('Place the ghost');
   expect(screen.getByText('The ghost is placed')).toBeOnTheScreen();
 
-  await happen(() => touchLock.lock());
-  await happen(() => touchLock.tick(119));
+  await runAndFlush(() => touchLock.lock());
+  await runAndFlush(() => touchLock.tick(119));
   expect(screen.getByText('1:59 left')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Remove the ghost' })).toBeNull();
 
-  await happen(() => touchLock.catchTaps(7));
-  await happen(() => touchLock.end('unlock'));
+  await runAndFlush(() => touchLock.catchTaps(7));
+  await runAndFlush(() => touchLock.end('unlock'));
   expect(screen.getByText('7 taps caught')).toBeOnTheScreen();
   expect(screen.getByText('4 of 5')).toBeOnTheScreen();
 
@@ -39,12 +39,12 @@ test('Home follows a hand-over from placed to unlocked', async () => {
 test('a caught tap writes nothing', async () => {
   const { touchLock, storage } = await openHome();
   await press('Place the ghost');
-  await happen(() => touchLock.lock());
+  await runAndFlush(() => touchLock.lock());
   const batch = jest.spyOn(storage.adapter, 'batch');
 
-  await happen(() => touchLock.catchTaps(50));
+  await runAndFlush(() => touchLock.catchTaps(50));
   expect(batch).not.toHaveBeenCalled();
-  await happen(() => touchLock.end('unlock'));
+  await runAndFlush(() => touchLock.end('unlock'));
   expect(batch).toHaveBeenCalled();
 });
 
@@ -77,7 +77,7 @@ test('a sheet hides the screen behind it from screen readers, and Back closes it
   await press(/Switch child/);
   expect(screen.queryByRole('button', { name: 'Place the ghost' })).toBeNull();
 
-  await happen(() => device.pressBack());
+  await runAndFlush(() => device.pressBack());
   expect(screen.getByRole('button', { name: 'Place the ghost' })).toBeOnTheScreen();
   expect(device.pressBack()).toBe(false);
 });
@@ -97,8 +97,8 @@ test('Advanced Protection is named before the parent is sent to a switch that it
 test('numbers follow the phone to another language while the app is at the back', async () => {
   const ports = await openHome();
   await press('Place the ghost');
-  await happen(() => ports.touchLock.lock());
-  await happen(() => ports.touchLock.catchTaps(1234));
+  await runAndFlush(() => ports.touchLock.lock());
+  await runAndFlush(() => ports.touchLock.catchTaps(1234));
   await comeBack(ports);
   expect(screen.getByText(/1,234/)).toBeOnTheScreen();
 
@@ -110,12 +110,12 @@ test('numbers follow the phone to another language while the app is at the back'
 test('the background task imports a hand-over with no screen, and the screen counts it once', async () => {
   const ports = newPhone();
   const { syncInBackground } = ports.app;
-  await happen(syncInBackground);
+  await runAndFlush(syncInBackground);
   const { touchLock, clock } = ports;
   touchLock.journal = [
     journalRecord({ childId: touchLock.plan.childId, lockedAt: clock.now(), tapsCaught: 7 }),
   ];
-  await happen(syncInBackground);
+  await runAndFlush(syncInBackground);
   expect(touchLock.journal).toEqual([]);
 
   await openHome(ports);
@@ -153,6 +153,6 @@ test('a press that is still running is not run again, and its failure shows a to
   await press('Open settings');
   expect(openSettings).toHaveBeenCalledTimes(1);
 
-  await happen(() => fail(new Error('No such page')));
+  await runAndFlush(() => fail(new Error('No such page')));
   expect(await screen.findByText(/That didn’t work/)).toBeOnTheScreen();
 });

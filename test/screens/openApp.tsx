@@ -33,16 +33,16 @@ export function newPhone() {
   return { ...ports, app: createApp(ports) };
 }
 
-/** Lets the phone do something, then lets the app finish reacting to it. */
-export const happen = (event: () => unknown = () => {}) =>
+/** Runs `action`, then advances the fake timers past a sheet's input delay. */
+export const runAndFlush = (action: () => unknown = () => {}) =>
   act(async () => {
-    event();
-    await jest.advanceTimersByTimeAsync(200);
+    action();
+    await jest.advanceTimersByTimeAsync(500);
   });
 
 export async function press(name: string | RegExp, role = 'button') {
   await userEvent.press(await screen.findByRole(role, { name }));
-  await happen();
+  await runAndFlush();
 }
 
 export async function openApp(ports = newPhone()) {
@@ -52,7 +52,7 @@ export async function openApp(ports = newPhone()) {
       <Root />
     </SafeAreaProvider>,
   );
-  await happen();
+  await runAndFlush();
   return ports;
 }
 

@@ -46,6 +46,7 @@ class FakeDevice implements Device {
   isAppInFront = () => this.inFront;
   onFrontChange = (listener: (inFront: boolean) => void) => listen(this.frontListeners, listener);
   onBack = (handler: () => boolean) => listen(this.backHandlers, handler);
+  setAccessibilityFocus = () => {};
 
   setInFront(inFront: boolean) {
     this.inFront = inFront;
