@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useData, useQuery } from '../../data/react';
 import { Avatar } from '../../ui/Avatar';
@@ -20,9 +21,14 @@ export function ChildSheet({ onChosen, onClose }: Props) {
   const navigation = useAppNavigation();
   const query = useQuery('children');
 
-  function leaveFor(screen: 'ChildEditor' | 'Premium') {
+  function closeAndNavigate(screen: 'ChildEditor' | 'Premium') {
     onClose();
     navigation.navigate(screen);
+  }
+
+  function openChildEditor(childId: string) {
+    onClose();
+    navigation.navigate('ChildEditor', { childId });
   }
 
   return (
@@ -41,17 +47,24 @@ export function ChildSheet({ onChosen, onClose }: Props) {
                   checked={id === active.id}
                   onPress={
                     locked
-                      ? () => leaveFor('Premium')
+                      ? () => closeAndNavigate('Premium')
                       : () => commands.chooseChild(id).then(onChosen)
                   }
                 />
               ))}
             </Card>
+            {active.isDefault && (
+              <Button
+                label={t`Name your child`}
+                icon={Pencil}
+                onPress={() => openChildEditor(active.id)}
+              />
+            )}
             <Button
               label={t`Add child`}
               kind="secondary"
               icon={Plus}
-              onPress={() => leaveFor(canAdd ? 'ChildEditor' : 'Premium')}
+              onPress={() => closeAndNavigate(canAdd ? 'ChildEditor' : 'Premium')}
             />
           </>
         )}

@@ -20,23 +20,23 @@ export function QuotaSheet({ onClose }: { onClose: () => void }) {
       title={query.value?.canLock === false ? t`No hand-overs left today` : t`Today’s hand-overs`}
       onClose={onClose}
     >
-      <Loaded query={query}>{(quota) => <Options quota={quota} onClose={onClose} />}</Loaded>
+      <Loaded query={query}>{(quota) => <QuotaOptions quota={quota} onClose={onClose} />}</Loaded>
     </Sheet>
   );
 }
 
-function Options({ quota, onClose }: { quota: Allowance; onClose: () => void }) {
+function QuotaOptions({ quota, onClose }: { quota: Allowance; onClose: () => void }) {
   const { t } = useLingui();
   const { commands } = useData();
   const navigation = useAppNavigation();
   const { canLock, canReset, perDay, resetsLeft } = quota;
 
-  async function reset() {
+  async function applyWeeklyReset() {
     if (await commands.takeReset()) toast.success(t`${perDay} more hand-overs for today.`);
     onClose();
   }
 
-  function getPremium() {
+  function openPaywall() {
     onClose();
     navigation.navigate('Premium');
   }
@@ -46,17 +46,17 @@ function Options({ quota, onClose }: { quota: Allowance; onClose: () => void }) 
       <View style={{ alignItems: 'center' }}>
         <Ghost pose={canLock ? 'hello' : 'sleepy'} size={128} />
       </View>
-      <Text centred>{t`You get ${perDay} free hand-overs a day, afresh each midnight.`}</Text>
+      <Text centred>{t`Each day brings ${perDay} free hand-overs.`}</Text>
       <Text colour="inkSoft" centred>
         {resetsLeft > 0
           ? t`When they run out, a weekly reset adds ${perDay} more. ${plural(resetsLeft, { one: 'You have # reset.', other: 'You have # resets.' })}`
           : t`Your next weekly reset arrives on Monday.`}
       </Text>
-      {canReset && <Button label={t`Use weekly reset`} onPress={reset} />}
+      {canReset && <Button label={t`Use weekly reset`} onPress={applyWeeklyReset} />}
       <Button
         label={t`Get Premium`}
         kind={canReset || canLock ? 'secondary' : 'primary'}
-        onPress={getPremium}
+        onPress={openPaywall}
       />
       <Button label={canReset ? t`Save it for later` : t`Not now`} kind="quiet" onPress={onClose} />
     </>

@@ -1,7 +1,7 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import Award from 'lucide-react-native/icons/award';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import Pointer from 'lucide-react-native/icons/pointer';
 import { StyleSheet, View } from 'react-native';
 import type { QueryValue } from '../../data/queries';
 import { Button } from '../../ui/Button';
@@ -17,7 +17,7 @@ export function TapCounter({ total, next, reached }: QueryValue<'home'>['taps'])
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <Icon icon={Sparkles} colour="action" />
+        <Icon icon={Pointer} colour="action" />
         <Text variant="large" style={styles.total}>
           {t`${plural(total, { one: '# tap caught', other: '# taps caught' })}`}
         </Text>
@@ -25,7 +25,7 @@ export function TapCounter({ total, next, reached }: QueryValue<'home'>['taps'])
       {next && <ProgressBar value={total} max={next} />}
       <Text variant="caption">
         {next
-          ? t`A milestone card is waiting at ${plural(next, { one: '# tap', other: '# taps' })}.`
+          ? t`Next milestone card at ${plural(next, { one: '# tap', other: '# taps' })}.`
           : t`You have every milestone card.`}
       </Text>
       {reached.length > 0 && (

@@ -21,7 +21,7 @@ const pages = [
   },
   {
     picture: onboardingPictures.locking,
-    title: msg`Double-tap to lock, and to unlock`,
+    title: msg`Double-tap to lock and unlock`,
     message: msg`Place the ghost, start the video, then double-tap the ghost. Taps anywhere else never unlock.`,
   },
   {

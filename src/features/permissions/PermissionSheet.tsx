@@ -1,4 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
+import Layers from 'lucide-react-native/icons/layers';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { Button } from '../../ui/Button';
 import { usePorts } from '../../ui/ports';
 import { Sheet } from '../../ui/Sheet';
@@ -33,7 +35,7 @@ export function PermissionSheet({ onGranted, onClose }: Props) {
   if (!status.overlay) {
     return (
       <Sheet title={t`Let the ghost float`} onClose={onClose}>
-        <SwitchPicture on={false} ghostSize={128} />
+        <SwitchPicture icon={Layers} on={false} ghostSize={128} />
         <Text colour="inkSoft" centred>
           {t`To sit above a video, the ghost needs the overlay permission, “Display over other apps”. Find Toddler Touch Lock in the list and switch it on.`}
         </Text>
@@ -47,7 +49,7 @@ export function PermissionSheet({ onGranted, onClose }: Props) {
   }
   return (
     <Sheet title={t`All set`} onClose={onClose}>
-      <SwitchPicture on ghostSize={128} />
+      <SwitchPicture icon={ShieldCheck} on ghostSize={128} />
       <Text colour="inkSoft" centred>{t`The ghost has everything it needs.`}</Text>
       <Button label={t`Continue`} onPress={onGranted} />
     </Sheet>

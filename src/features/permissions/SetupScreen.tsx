@@ -70,7 +70,7 @@ function SetupSteps({ status, refresh }: { status: AllPermissions; refresh: () =
       }
     >
       <StoryPage
-        picture={<SwitchPicture on={ask.granted} ghostSize={168} />}
+        picture={<SwitchPicture icon={ask.icon} on={ask.granted} ghostSize={190} />}
         title={ask.name}
         message={ask.why}
       >

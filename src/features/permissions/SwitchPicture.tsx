@@ -1,18 +1,27 @@
+import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, Text, View } from 'react-native';
 import { Ghost } from '../../ui/art/Ghost';
 import { Card } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
 import { SwitchTrack } from '../../ui/SwitchTrack';
 import { fonts, usePalette } from '../../ui/theme';
 
-/** The ghost peeping over the switch that the parent has to find in Android's settings. */
-export function SwitchPicture({ on, ghostSize }: { on: boolean; ghostSize: number }) {
+interface Props {
+  icon: LucideIcon;
+  on: boolean;
+  ghostSize: number;
+}
+
+/** Illustrates the app's toggle row in Android's settings. */
+export function SwitchPicture({ icon, on, ghostSize }: Props) {
   const palette = usePalette();
   return (
     <View aria-hidden style={styles.picture}>
       <View style={{ marginBottom: -ghostSize * 0.28 }}>
         <Ghost pose={on ? 'happy' : 'hello'} size={ghostSize} />
       </View>
-      <Card style={styles.card}>
+      <Card style={[styles.card, { borderColor: palette.ink }]}>
+        <Icon icon={icon} colour="action" />
         <Text allowFontScaling={false} style={[styles.name, { color: palette.ink }]}>
           Toddler Touch Lock
         </Text>
@@ -24,7 +33,14 @@ export function SwitchPicture({ on, ghostSize }: { on: boolean; ghostSize: numbe
 
 const styles = StyleSheet.create({
   picture: { alignItems: 'center' },
-  // Tilted, so that it reads as a drawing and nobody tries to flip it.
-  card: { flexDirection: 'row', alignItems: 'center', transform: [{ rotate: '-3deg' }] },
+  // Rotated so that it is not mistaken for an interactive control.
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    padding: 12,
+    borderWidth: 3,
+    transform: [{ rotate: '-3deg' }],
+  },
   name: { fontFamily: fonts.control, fontSize: 16 },
 });

@@ -2,7 +2,6 @@ import { useLingui } from '@lingui/react/macro';
 import Share from 'lucide-react-native/icons/share-2';
 import { Ghost } from '../../ui/art/Ghost';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
 import { usePorts } from '../../ui/ports';
 import { BareScreen, StackScreen } from '../../ui/Screen';
 import { Steps } from '../../ui/Steps';
@@ -23,7 +22,10 @@ export function PhoneCheckScreen() {
 
   if (check.matches('running')) {
     return (
-      <TrialPage trial={currentTrial(check.context)} noted={check.matches({ running: 'noted' })} />
+      <TrialPage
+        trial={currentTrial(check.context)}
+        attempted={check.matches({ running: 'noted' })}
+      />
     );
   }
 
@@ -52,14 +54,14 @@ export function PhoneCheckScreen() {
   }
 
   if (check.matches('done')) {
-    const share = async () =>
+    const shareReport = async () =>
       sharer.shareText(reportText(i18n, await device.getFacts(), check.context));
     return (
       <StackScreen
         title={title}
         footer={
           <>
-            <Button label={t`Share the result`} icon={Share} onPress={share} />
+            <Button label={t`Share the result`} icon={Share} onPress={shareReport} />
             <Button label={t`Check again`} kind="quiet" onPress={start} />
           </>
         }
@@ -83,25 +85,14 @@ export function PhoneCheckScreen() {
   );
 }
 
-function TrialPage({ trial, noted }: { trial: Trial; noted: boolean }) {
+function TrialPage({ trial, attempted }: { trial: Trial; attempted: boolean }) {
   const { t } = useLingui();
   return (
-    <BareScreen
-      footer={
-        <>
-          <Steps step={trials.indexOf(trial) + 1} total={trials.length} />
-          <Card tone={noted ? 'good' : 'plain'} aria-live="polite">
-            <Text variant="label" colour={noted ? 'onMint' : 'inkSoft'} centred>
-              {noted ? t`Noted. Hands off for a moment.` : t`The ghost is watching…`}
-            </Text>
-          </Card>
-        </>
-      }
-    >
+    <BareScreen footer={<Steps step={trials.indexOf(trial) + 1} total={trials.length} />}>
       <StoryPage
-        picture={<TrialPicture trial={trial} />}
-        title={t(prompts[trial].title)}
-        message={t(prompts[trial].how)}
+        picture={attempted ? <Ghost pose="searching" size={240} /> : <TrialPicture trial={trial} />}
+        title={attempted ? t`Noted` : t(prompts[trial].title)}
+        message={attempted ? t`Hands off for a moment.` : t(prompts[trial].how)}
       />
     </BareScreen>
   );

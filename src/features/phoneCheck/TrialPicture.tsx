@@ -23,7 +23,7 @@ export function TrialPicture({ trial }: { trial: Trial }) {
   return (
     <View aria-hidden>
       <Svg width={SIZE} height={SIZE}>
-        <Circle cx={120} cy={120} r={112} fill={palette.actionSoft} />
+        <Rect width={SIZE} height={SIZE} rx={32} fill={palette.actionSoft} />
         <Rect
           transform="translate(62 20)"
           width={116}

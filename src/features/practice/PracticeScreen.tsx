@@ -1,13 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useEffectEvent, useState } from 'react';
+import celebration from '../../../assets/animations/celebration.json';
 import type { EndReason } from '../../ports/journal';
+import { Animation } from '../../ui/Animation';
 import { Button } from '../../ui/Button';
 import { useAppNavigation } from '../../ui/routes';
 import { StackScreen } from '../../ui/Screen';
 import { StoryPage } from '../../ui/StoryPage';
 import { Text } from '../../ui/Text';
 import { usePracticeLock } from '../../ui/usePracticeLock';
-import { Celebration } from './Celebration';
 import { PretendVideo } from './PretendVideo';
 import { Prompt, type Stage } from './Prompt';
 
@@ -16,20 +17,20 @@ export function PracticeScreen() {
   const navigation = useAppNavigation();
   const [paused, setPaused] = useState(false);
   const [rehearsing, setRehearsing] = useState(false);
-  const [ending, setEnding] = useState<EndReason | null>(null);
-  const { placed, locked, place, lock } = usePracticeLock({ onEnded: setEnding });
+  const [endReason, setEndReason] = useState<EndReason | null>(null);
+  const { placed, locked, tally, place, lock } = usePracticeLock({ onEnded: setEndReason });
 
-  const placeOnArrival = useEffectEvent(place);
-  useEffect(() => placeOnArrival(), []);
+  const placeOnMount = useEffectEvent(place);
+  useEffect(() => placeOnMount(), []);
 
-  function rehearse() {
+  function startRehearsal() {
     setRehearsing(true);
     setPaused(false);
     lock();
   }
 
-  if (!locked && (ending === 'unlock' || ending === 'emergency')) {
-    const rehearsed = ending === 'emergency';
+  if (!locked && (endReason === 'unlock' || endReason === 'emergency')) {
+    const rehearsed = endReason === 'emergency';
     return (
       <StackScreen
         title={t`Practice`}
@@ -37,7 +38,11 @@ export function PracticeScreen() {
           <>
             <Button label={t`Done`} onPress={() => navigation.popToTop()} />
             {!rehearsed && (
-              <Button label={t`Try the emergency unlock`} kind="secondary" onPress={rehearse} />
+              <Button
+                label={t`Try the emergency unlock`}
+                kind="secondary"
+                onPress={startRehearsal}
+              />
             )}
             <Button
               label={t`Check this phone`}
@@ -48,7 +53,12 @@ export function PracticeScreen() {
         }
       >
         <StoryPage
-          picture={<Celebration />}
+          picture={
+            <Animation
+              source={celebration}
+              style={{ width: '85%', aspectRatio: celebration.w / celebration.h }}
+            />
+          }
           title={rehearsed ? t`You can always get out` : t`You did it!`}
           message={
             rehearsed
@@ -60,10 +70,10 @@ export function PracticeScreen() {
     );
   }
 
-  function stage(): Stage {
+  function getStage(): Stage {
     if (locked) return rehearsing ? 'rehearsing' : 'locked';
     if (placed) return 'placed';
-    return ending === 'timer' ? 'timedOut' : 'noGhost';
+    return endReason === 'timer' ? 'timedOut' : 'noGhost';
   }
 
   return (
@@ -80,7 +90,7 @@ export function PracticeScreen() {
       }
     >
       <PretendVideo paused={paused} onPress={() => setPaused(!paused)} />
-      <Prompt stage={stage()} />
+      <Prompt stage={getStage()} tapCount={tally.absorbed} />
     </StackScreen>
   );
 }
