@@ -1,6 +1,6 @@
 import type { LocalDate } from '../ports/plan';
 import { addDays, DAY_MS, instantAt, localDate, mondayOf, type Period } from './calendar';
-import { groupBy, highest } from './lists';
+import { byId, groupBy, highest } from './lists';
 import { totalsIn } from './screenTime';
 import type { Session } from './sessions';
 
@@ -45,19 +45,19 @@ function weeksThrough(first: LocalDate, instant: number, zone: string) {
   return weeks;
 }
 
-/** Written notes keep their edges, so that after a change of zone no minute is in two, or in none. */
-function alignedWith(written: WeeklyNote[], weeks: NoteWeek[], weekBefore: LocalDate): NoteWeek[] {
-  const byWeek = new Map<LocalDate | undefined, Period>(
-    written.map((note) => [note.weekStart, note]),
+/** Stored notes keep their boundaries, so that a change of zone leaves no gap and no overlap. */
+function alignWeeks(storedNotes: WeeklyNote[], weeks: NoteWeek[]): NoteWeek[] {
+  const storedByWeek = new Map<LocalDate | undefined, Period>(
+    storedNotes.map((note) => [note.weekStart, note]),
   );
   return weeks.map(({ weekStart, from, until }, index) => {
-    const own = byWeek.get(weekStart);
-    const before = byWeek.get(weeks[index - 1]?.weekStart ?? weekBefore);
-    const after = byWeek.get(weeks[index + 1]?.weekStart);
+    const current = storedByWeek.get(weekStart);
+    const previous = storedByWeek.get(weeks[index - 1]?.weekStart ?? addDays(weekStart, -7));
+    const next = storedByWeek.get(weeks[index + 1]?.weekStart);
     return {
       weekStart,
-      from: own?.from ?? before?.until ?? from,
-      until: own?.until ?? after?.from ?? until,
+      from: current?.from ?? previous?.until ?? from,
+      until: current?.until ?? next?.from ?? until,
     };
   });
 }
@@ -78,20 +78,24 @@ function notesOf(childId: string, sessions: Session[], weeks: NoteWeek[]): Weekl
 }
 
 /**
- * A note for each child and week that has a Session, from `firstWeek` on, due or not.
- * `written` holds the stored notes from the week before `firstWeek` on.
+ * Returns a note, due or not, for each child and week that has a Session, from `firstWeek` on.
+ * `storedNotes` must start two weeks before `firstWeek`.
  */
-export function weeklyNotes(
+export function buildWeeklyNotes(
   sessions: Session[],
-  written: WeeklyNote[],
+  storedNotes: WeeklyNote[],
   firstWeek: LocalDate,
   zone: string,
 ) {
-  const latest = highest(sessions.map((session) => session.lockedUntil));
-  const weeks = weeksThrough(firstWeek, latest + TRAVEL_MS, zone);
-  const weekBefore = addDays(firstWeek, -7);
-  const writtenFor = groupBy(written, (note) => note.childId);
-  return [...groupBy(sessions, (session) => session.childId)].flatMap(([childId, own]) =>
-    notesOf(childId, own, alignedWith(writtenFor.get(childId) ?? [], weeks, weekBefore)),
-  );
+  const lastEnd = highest(sessions.map((session) => session.lockedUntil));
+  // A lower UTC offset can move a Sunday-evening Session into the week before `firstWeek`. That
+  // week then needs a note, unless it already has one, which is final.
+  const weeks = weeksThrough(addDays(firstWeek, -7), lastEnd + TRAVEL_MS, zone);
+  const finalNotes = byId(storedNotes.filter((note) => note.weekStart < firstWeek));
+  const storedByChild = groupBy(storedNotes, (note) => note.childId);
+  return [...groupBy(sessions, (session) => session.childId)]
+    .flatMap(([childId, childSessions]) =>
+      notesOf(childId, childSessions, alignWeeks(storedByChild.get(childId) ?? [], weeks)),
+    )
+    .filter((note) => !finalNotes.has(note.id));
 }

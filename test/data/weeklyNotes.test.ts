@@ -65,6 +65,15 @@ test.each(['Asia/Tokyo', 'America/Los_Angeles'])(
   },
 );
 
+test('a change of zone that moves a Session into the previous week creates that week’s note', async () => {
+  const phone = newPhone();
+  await phone.handOver('2027-01-10 20:00', 20);
+  await phone.openAt('2027-01-15 12:00');
+  phone.clock.zoneName = 'America/New_York';
+  await phone.sync();
+  expect(await phone.notes()).toMatchObject([{ weekStart: '2027-01-04', minutes: 20 }]);
+});
+
 test('the notice names nobody, is scheduled once, and is not sent for an empty week', async () => {
   const phone = newPhone();
   await phone.commands.updateChild(await phone.activeId(), child('Mia'));

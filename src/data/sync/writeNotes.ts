@@ -2,13 +2,13 @@ import { Q } from '@nozbe/watermelondb';
 import type { WeeklyNotice } from '../../ports/notifier';
 import { addDays } from '../../rules/calendar';
 import { byId, lowest } from '../../rules/lists';
-import { earliestInstantOf, earliestWeekOf, weeklyNotes } from '../../rules/weeklyNotes';
+import { buildWeeklyNotes, earliestInstantOf, earliestWeekOf } from '../../rules/weeklyNotes';
 import { sessionsSince } from '../queries/sessions';
 import type { Writing } from '../store';
 
 /**
- * Writes the notes that are due, and corrects those that late history has changed. Gives the
- * notice for the next note, if the running week has anything to tell.
+ * Writes the notes that are due, and updates those that late Sessions have changed. Returns the
+ * notification for the next note, or null if the current week has no Session.
  */
 export async function writeNotes({
   db,
@@ -21,16 +21,19 @@ export async function writeNotes({
   const firstWeek = openWeek < thisWeek ? openWeek : thisWeek;
 
   const sessions = await sessionsSince(db, earliestInstantOf(firstWeek));
-  const written = await db.rows('weeklyNotes', Q.where('weekStart', Q.gte(addDays(firstWeek, -7))));
-  const notes = weeklyNotes(sessions, written, firstWeek, zone);
+  const storedNotes = await db.rows(
+    'weeklyNotes',
+    Q.where('weekStart', Q.gte(addDays(firstWeek, -14))),
+  );
+  const notes = buildWeeklyNotes(sessions, storedNotes, firstWeek, zone);
 
-  const stored = byId(written);
+  const storedById = byId(storedNotes);
   db.put(
     'weeklyNotes',
-    notes.filter((note) => note.until <= now || stored.has(note.id)),
+    notes.filter((note) => note.until <= now || storedById.has(note.id)),
   );
   await db.change('noteProgress', { openWeek: thisWeek });
 
-  const coming = notes.map((note) => note.until).filter((until) => until > now);
-  return coming.length === 0 ? null : { ...presentation.weeklyNotice, at: lowest(coming) };
+  const dueTimes = notes.map((note) => note.until).filter((until) => until > now);
+  return dueTimes.length === 0 ? null : { ...presentation.weeklyNotice, at: lowest(dueTimes) };
 }
