@@ -8,6 +8,7 @@ import type { Dialog, DialogContent } from './dialog';
 import { freshExtras, type Errand, type Extras } from './extras';
 import { Pace } from './pace';
 import { forget, load, save } from './saved';
+import { ToddlerPlayback } from './toddlerPlayback';
 
 const tickMs = 40;
 
@@ -18,6 +19,7 @@ const tickMs = 40;
 export class Desk {
   readonly phone: PretendPhone;
   readonly pace: Pace;
+  readonly toddlerPlayback: ToddlerPlayback;
   /** Fires once after a batch of changes, and never from inside the engine. */
   readonly settled = new Signal();
   revision = 0;
@@ -45,6 +47,7 @@ export class Desk {
     phone.moveWallClock((saved?.wallMs ?? Date.now()) + awayMs - phone.wallMs);
     this.phone = phone;
     this.pace = new Pace(phone, () => this.extras.clockHeld);
+    this.toddlerPlayback = new ToddlerPlayback(phone, () => this.settleSoon());
 
     phone.changed.subscribe(() => this.settleSoon());
     phone.deaths.subscribe(() => this.endApp());

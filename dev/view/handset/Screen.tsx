@@ -11,6 +11,7 @@ import { Shade } from '../system/Shade';
 import { StatusBar } from '../system/StatusBar';
 import { VolumePanel } from '../system/VolumePanel';
 import { useDesk } from '../useDesk';
+import { PointerMarkers } from './PointerMarkers';
 
 /** The phone's windows, back to front. */
 export function Screen() {
@@ -46,6 +47,7 @@ export function Screen() {
         {state.volumePanelOpen && <VolumePanel />}
         <Overlay />
       </div>
+      <PointerMarkers />
       {!state.screenOn && <p className="dark-screen">The screen is off. Press the power key.</p>}
     </div>
   );

@@ -152,3 +152,16 @@
 .sideways .side-key:last-child {
   margin: 0 0 0 36px;
 }
+
+.pointer-marker {
+  position: absolute;
+  z-index: 2;
+  width: 34px;
+  height: 34px;
+  translate: -50% -50%;
+  border: 3px solid #fff;
+  border-radius: 50%;
+  background: #f0955acc;
+  box-shadow: 0 1px 6px #0006;
+  pointer-events: none;
+}

@@ -13,6 +13,7 @@ import { useDesk } from '../useDesk';
 import { Chip, Group } from './parts';
 import { PhoneControls } from './PhoneControls';
 import { TimeControls } from './TimeControls';
+import { ToddlerControls } from './ToddlerControls';
 import { TroubleControls } from './TroubleControls';
 
 export function Controls() {
@@ -29,6 +30,7 @@ export function Controls() {
   return (
     <aside className="side controls" aria-label="Controls">
       <div className="card">
+        <ToddlerControls />
         <TimeControls />
         <Group title="Make something happen">
           <Chip
