@@ -3,6 +3,7 @@ import { HAND_OVERS_PER_DAY } from '../../src/rules/limits';
 import { plainConfig } from '../../src/rules/overlayConfig';
 import { defaultPreferences } from '../../src/rules/settings';
 import { presentation } from '../../test/support/presentation';
+import type { Host } from '../engine/types';
 import { packages } from '../model/packages';
 import { PretendPhone } from '../model/pretendPhone';
 import { bothPermissions, type PhoneState } from '../model/state';
@@ -25,8 +26,9 @@ export const premiumPlan = (settings: Partial<LockSettings> = {}): Plan => ({
 export function lockedPhone(
   lock: Partial<LockSettings & OverlayConfig> = {},
   state: Partial<PhoneState> = {},
+  storage?: Host['storage'],
 ) {
-  const phone = new PretendPhone({ ...bothPermissions, ...state });
+  const phone = new PretendPhone({ ...bothPermissions, ...state }, storage);
   phone.engine.setPlan(premiumPlan(lock));
   phone.engine.placeOverlay({ ...plainConfig(), ...lock });
   phone.apps.open(packages.video);
