@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
-import Timer from 'lucide-react-native/icons/timer';
+import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet, View } from 'react-native';
 import { useQuery } from '../../data/react';
 import { Card } from '../../ui/Card';
 import { useStartHandOver } from '../../ui/handOver';
@@ -18,49 +19,47 @@ export function MomentsScreen() {
   const navigation = useAppNavigation();
   const start = useStartHandOver();
   const moments = useQuery('moments');
-  const targetApp = useTargetApps();
+  const getTargetApp = useTargetApps();
   const next = useNextActivity();
+  const needsPremium = moments.value?.canAdd === false;
 
   return (
     <TabScreen
       tab="moments"
       title={t`Moments`}
       subtitle={t`Start the video, then tap a moment to lock.`}
-      footer={moments.value && <NewMoment allowed={moments.value.canAdd} />}
     >
       <WhatsNext value={next.activity} onChange={next.choose} />
       <Loaded query={moments}>
-        {({ all }) =>
-          all.map((moment) => (
-            <MomentCard
-              key={moment.id}
-              moment={moment}
-              app={targetApp(moment.targetPackage)}
-              onStart={(lockAtOnce) =>
-                start({ momentId: moment.id, lockAtOnce, next: next.sendWith(moment) })
-              }
-              onEdit={() => navigation.navigate('MomentEditor', { momentId: moment.id })}
-            />
-          ))
-        }
+        {({ all }) => (
+          <View style={styles.grid}>
+            {all.map((moment) => (
+              <MomentCard
+                key={moment.id}
+                moment={moment}
+                app={getTargetApp(moment.targetPackage)}
+                onStart={(lockAtOnce) =>
+                  start({ momentId: moment.id, lockAtOnce, next: next.sendWith(moment) })
+                }
+                onEdit={() => navigation.navigate('MomentEditor', { momentId: moment.id })}
+              />
+            ))}
+          </View>
+        )}
       </Loaded>
+      <Card tone="action" rows>
+        <Row
+          leading={<Icon icon={Plus} colour="action" size={28} />}
+          label={t`New moment`}
+          detail={t`Your own timer, 5 to 60 minutes`}
+          premium={needsPremium}
+          onPress={() => navigation.navigate(needsPremium ? 'Premium' : 'MomentEditor')}
+        />
+      </Card>
     </TabScreen>
   );
 }
 
-/** It names the timer, since a parent who is looking for one would not guess that it is here. */
-function NewMoment({ allowed }: { allowed: boolean }) {
-  const { t } = useLingui();
-  const navigation = useAppNavigation();
-  return (
-    <Card tone="action" rows>
-      <Row
-        leading={<Icon icon={Timer} colour="action" size={28} />}
-        label={t`New moment`}
-        detail={t`Your own timer, 5 to 60 minutes`}
-        premium={!allowed}
-        onPress={() => navigation.navigate(allowed ? 'MomentEditor' : 'Premium')}
-      />
-    </Card>
-  );
-}
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+});

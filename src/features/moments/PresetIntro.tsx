@@ -14,7 +14,7 @@ export function PresetIntro({ moment }: { moment: Moment }) {
       <Text variant="heading" centred>
         {moment.name}
       </Text>
-      <Text centred>{summary}</Text>
+      <Text centred>{summary.join(' · ')}</Text>
       <Text variant="caption" centred>
         {t`Only its app can be changed. For another timer, make a new moment.`}
       </Text>

@@ -2,25 +2,18 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { Moment } from '../../rules/moments';
 
-/** What a moment does, in one line. */
+/** Returns short translated phrases that describe the timer and options of `moment`. */
 export function useMomentSummary(moment: Moment) {
   const { t } = useLingui();
-  const { timerMinutes: minutes, endAction, soundOnScreenOff } = moment;
-
-  function timer() {
-    if (minutes === null) return t`No timer`;
-    const length = t`${plural(minutes, { one: '# minute', other: '# minutes' })}`;
-    if (endAction === 'restoreTouch') return t`${length}, then touch returns`;
-    return soundOnScreenOff ? length : t`${length}, then the screen goes off`;
-  }
-
+  const { timerMinutes: minutes, soundOnScreenOff } = moment;
+  const endAction = minutes === null ? null : moment.endAction;
   return [
-    timer(),
+    minutes === null ? t`No timer` : t`${plural(minutes, { one: '# minute', other: '# minutes' })}`,
     soundOnScreenOff && t`Screen off, sound on`,
+    endAction === 'screenOff' && !soundOnScreenOff && t`Then screen off`,
+    endAction === 'restoreTouch' && t`Then touch returns`,
     moment.hideGhost && t`Ghost hidden`,
     moment.placeReachable && t`Ghost within reach`,
-    moment.keepCall && t`The call stays connected`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+    moment.keepCall && t`Stays connected`,
+  ].filter((phrase) => phrase !== false);
 }
