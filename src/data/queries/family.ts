@@ -38,6 +38,7 @@ export async function readFamily(reading: Reading, childId: string | null) {
   return {
     children,
     child,
+    today,
     days: sevenDays(sessions, today, zone),
     totals: totalsIn(period, sessions),
     sessions: sessions.sort((a, b) => b.lockedAt - a.lockedAt).map(view),

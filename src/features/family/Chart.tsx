@@ -4,31 +4,31 @@ import { init, use as register } from 'echarts/core';
 import 'echarts/lib/chart/bar';
 import 'echarts/lib/component/gridSimple';
 import 'echarts/lib/component/markLine';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import type { ChartOption } from './chartOption';
 
 register([SVGRenderer]);
 
-/** As wide as its parent. Screen readers pass over it, so give its figures in words too. */
-export function Chart({ option, height }: { option: ChartOption; height: number }) {
-  const surface = useRef<HTMLElement>(null);
-  const [width, setWidth] = useState(0);
+interface Props {
+  option: ChartOption;
+  width: number;
+  height: number;
+}
+
+/** Hidden from screen readers: the caller must provide accessibility labels for the data. */
+export function Chart({ option, width, height }: Props) {
+  const svgChartRef = useRef<HTMLElement>(null);
 
   useEffect(() => {
-    if (width === 0) return;
-    const chart = init(surface.current, null, { renderer: 'svg', width, height });
+    const chart = init(svgChartRef.current, null, { renderer: 'svg', width, height });
     chart.setOption(option);
     return () => chart.dispose();
   }, [option, width, height]);
 
   return (
-    <View
-      aria-hidden
-      style={{ height, pointerEvents: 'none' }}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-    >
-      <SvgChart ref={surface} handleGesture={false} />
+    <View aria-hidden style={{ pointerEvents: 'none' }}>
+      <SvgChart ref={svgChartRef} handleGesture={false} />
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { useAppNavigation } from '../../ui/routes';
 import { TabScreen } from '../../ui/Screen';
 import { EmptyState, Loaded } from '../../ui/States';
 import { ChildSelector } from './ChildSelector';
+import { NewNoteBanner } from './NewNoteBanner';
 import { RecentHandOvers } from './RecentHandOvers';
 import { WeekCard } from './WeekCard';
 import { WeeklyNotes } from './WeeklyNotes';
@@ -21,18 +22,17 @@ export function FamilyScreen() {
   return (
     <TabScreen tab="family" title={t`Family`}>
       <Loaded query={family}>
-        {({ children, child, days, totals, sessions, hasHistory }) => (
+        {({ children, child, today, days, totals, sessions, hasHistory }) => (
           <>
             <ChildSelector {...children} shown={child} onChange={setChildId} />
             {hasHistory ? (
-              <>
-                <WeekCard days={days} totals={totals} goal={child.dailyGoalMinutes} />
+              <Fragment key={child.id}>
+                <NewNoteBanner childId={child.id} today={today} />
+                <WeekCard days={days} totals={totals} goalMinutes={child.dailyGoalMinutes} />
                 <WeekTotals {...totals} />
-                <Fragment key={child.id}>
-                  <RecentHandOvers sessions={sessions} today={days.at(-1)?.date} />
-                  <WeeklyNotes childId={child.id} />
-                </Fragment>
-              </>
+                <RecentHandOvers sessions={sessions} today={today} />
+                <WeeklyNotes childId={child.id} />
+              </Fragment>
             ) : (
               <EmptyState
                 picture={<Ghost pose="searching" size={120} />}

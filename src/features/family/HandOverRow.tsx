@@ -21,7 +21,7 @@ import type { Tone } from '../../ui/theme';
 import { useDuration } from '../../ui/useDuration';
 import { useFormat } from '../../ui/useFormat';
 
-const endings = {
+const statusBadges = {
   calm: { label: msg`Calm ending`, icon: MoonStar, tone: 'good' },
   timer: { label: msg`Timer ended`, icon: Timer, tone: 'action' },
   unlock: { label: msg`Unlocked`, icon: LockOpen, tone: 'action' },
@@ -30,33 +30,33 @@ const endings = {
   open: { label: msg`Still going`, icon: Lock, tone: 'action' },
 } satisfies Record<string, { label: MessageDescriptor; icon: LucideIcon; tone: Tone }>;
 
-export function HandOverRow({ session, today }: { session: SessionView; today?: LocalDate }) {
+export function HandOverRow({ session, today }: { session: SessionView; today: LocalDate }) {
   const { t } = useLingui();
   const { clock } = usePorts();
   const format = useFormat();
-  const duration = useDuration();
+  const formatDuration = useDuration();
   const { moment, lockedAt, minutes, tapsCaught: taps, calmEnd, endReason } = session;
 
-  const ending = endings[calmEnd ? 'calm' : (endReason ?? 'open')];
+  const badge = statusBadges[calmEnd ? 'calm' : (endReason ?? 'open')];
   const isToday = localDate(lockedAt, clock.zone()) === today;
   const day = isToday ? t`Today` : format.date(lockedAt, { weekday: 'long' });
-  const facts = [
+  const details = [
     `${day} ${format.date(lockedAt, { hour: 'numeric', minute: '2-digit' })}`,
-    minutes === 0 ? t`Under a minute` : duration(minutes),
+    minutes === 0 ? t`Under a minute` : formatDuration(minutes),
     taps > 0 && t`${plural(taps, { one: '# tap', other: '# taps' })}`,
   ];
 
   return (
     <View accessible role="listitem" style={styles.row}>
       {moment ? <EmojiPlate emoji={moment.emoji} size={40} /> : <Ghost pose="happy" size={40} />}
-      <View style={styles.words}>
+      <View style={styles.textColumn}>
         <View style={styles.heading}>
           <Text variant="label" style={styles.name}>
             {moment?.name ?? t`Hand-over`}
           </Text>
-          <Badge {...ending} label={t(ending.label)} />
+          <Badge {...badge} label={t(badge.label)} />
         </View>
-        <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
+        <Text variant="caption">{details.filter(Boolean).join(' · ')}</Text>
       </View>
     </View>
   );
@@ -64,7 +64,7 @@ export function HandOverRow({ session, today }: { session: SessionView; today?: 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
-  words: { flex: 1, gap: 2 },
+  textColumn: { flex: 1, gap: 2 },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   name: { flexGrow: 1, maxWidth: '100%' },
 });

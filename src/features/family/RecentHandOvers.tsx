@@ -8,13 +8,13 @@ import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { HandOverRow } from './HandOverRow';
 
-const SHOWN_AT_FIRST = 4;
-const SHOWN_PER_PRESS = 12;
+const INITIAL_ROW_COUNT = 4;
+const PAGE_SIZE = 12;
 
-export function RecentHandOvers(props: { sessions: SessionView[]; today?: LocalDate }) {
+export function RecentHandOvers(props: { sessions: SessionView[]; today: LocalDate }) {
   const { sessions, today } = props;
   const { t } = useLingui();
-  const [shown, setShown] = useState(SHOWN_AT_FIRST);
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const title = t`Recent hand-overs`;
 
   return (
@@ -23,16 +23,16 @@ export function RecentHandOvers(props: { sessions: SessionView[]; today?: LocalD
         <Text colour="inkSoft">{t`None in the last 7 days.`}</Text>
       ) : (
         <Card rows role="list" aria-label={title}>
-          {sessions.slice(0, shown).map((session) => (
+          {sessions.slice(0, rowCount).map((session) => (
             <HandOverRow key={session.id} session={session} today={today} />
           ))}
         </Card>
       )}
-      {sessions.length > shown && (
+      {sessions.length > rowCount && (
         <Button
           label={t`Show earlier hand-overs`}
           kind="quiet"
-          onPress={() => setShown(shown + SHOWN_PER_PRESS)}
+          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
         />
       )}
     </Section>

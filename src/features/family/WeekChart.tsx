@@ -1,82 +1,84 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { DayTotals } from '../../rules/screenTime';
 import { sessionKinds } from '../../rules/sessions';
-import { Text } from '../../ui/Text';
-import { fonts, usePalette } from '../../ui/theme';
+import { usePalette } from '../../ui/theme';
 import { useFormat } from '../../ui/useFormat';
 import { Chart } from './Chart';
-import { chartOption } from './chartOption';
-import { kinds } from './kinds';
+import { buildChartOption } from './chartOption';
+import { seriesStyles } from './seriesStyles';
 
-const BARS_HEIGHT = 160;
+const CHART_HEIGHT = 190;
+const BASE_FONT_SIZE = 14;
 
-/** Beyond this, three digits or a weekday no longer fit a seventh of a narrow phone. */
-const LARGEST_TEXT = 1.25;
+/** The width of the longest abbreviated weekday, padding included, in multiples of the font size. */
+const MAX_LABEL_WIDTH_EM = 2.6;
 
-export function WeekChart({ days, goal }: { days: DayTotals[]; goal: number | null }) {
-  const { t } = useLingui();
+interface Props {
+  days: DayTotals[];
+  goalMinutes: number | null;
+}
+
+export function WeekChart({ days, goalMinutes }: Props) {
+  const { t, i18n } = useLingui();
   const format = useFormat();
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
-  const weekday = fontScale > LARGEST_TEXT ? 'narrow' : 'short';
+  const [width, setWidth] = useState(0);
+
+  // SVG text ignores the system's fontScale, so it is applied here, up to the width of a column.
+  const columnWidth = width / days.length;
+  const fontSize = Math.floor(
+    Math.min(BASE_FONT_SIZE * fontScale, columnWidth / MAX_LABEL_WIDTH_EM),
+  );
+  const locale = i18n.locales?.[0];
   const option = useMemo(
-    () => chartOption(days, goal, palette, Math.round(14 * Math.min(fontScale, LARGEST_TEXT))),
-    [days, goal, palette, fontScale],
+    () => buildChartOption({ days, goalMinutes, palette, fontSize, locale }),
+    [days, goalMinutes, palette, fontSize, locale],
   );
 
-  const inWords = (minutes: number) =>
+  const formatMinutes = (minutes: number) =>
     t`${plural(minutes, { one: '# minute', other: '# minutes' })}`;
 
-  function spoken({ date, minutes, byKind }: DayTotals, today: boolean) {
-    const name = today ? t`Today` : format.date(date, { weekday: 'long' });
-    const parts = sessionKinds
-      .filter((kind) => byKind[kind] > 0 && byKind.watching < minutes)
-      .map((kind) => `${t(kinds[kind].name)}: ${inWords(byKind[kind])}`);
-    return [`${name}: ${inWords(minutes)}`, ...parts].join('. ');
+  function getAccessibilityLabel(day: DayTotals) {
+    const dayName = day === days.at(-1) ? t`Today` : format.date(day.date, { weekday: 'long' });
+    const total = `${dayName}: ${formatMinutes(day.minutes)}`;
+    if (day.byKind.watching === day.minutes) return total;
+
+    const breakdown = sessionKinds
+      .filter((kind) => day.byKind[kind] > 0)
+      .map((kind) => `${t(seriesStyles[kind].name)}: ${formatMinutes(day.byKind[kind])}`);
+    return [total, ...breakdown].join('. ');
   }
 
   return (
-    <View role="group" aria-label={t`Minutes each day`}>
-      <View style={StyleSheet.absoluteFill}>
-        <Chart option={option} height={BARS_HEIGHT} />
-      </View>
-      <View style={styles.days}>
-        {days.map((day) => {
-          const today = day === days.at(-1);
-          return (
-            <View
-              key={day.date}
-              accessible
-              role="img"
-              aria-label={spoken(day, today)}
-              style={styles.day}
-            >
-              <View style={[styles.name, today && { backgroundColor: palette.actionSoft }]}>
-                <Text
-                  variant="caption"
-                  colour={today ? 'ink' : 'inkSoft'}
-                  centred
-                  numberOfLines={1}
-                  adjustsFontSizeToFit
-                  style={today && { fontFamily: fonts.title }}
-                >
-                  {format.date(day.date, { weekday })}
-                </Text>
-              </View>
-            </View>
-          );
-        })}
+    <View
+      role="group"
+      aria-label={t`Minutes each day`}
+      style={styles.container}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      {width > 0 && <Chart option={option} width={width} height={CHART_HEIGHT} />}
+      <View style={styles.accessibilityLayer}>
+        {days.map((day) => (
+          <View
+            key={day.date}
+            accessible
+            role="img"
+            aria-label={getAccessibilityLabel(day)}
+            style={styles.column}
+          />
+        ))}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  days: { flexDirection: 'row' },
-  // Each day lies over its bar, so that a screen reader's user finds it by touch.
-  day: { flex: 1, paddingTop: BARS_HEIGHT + 4 },
-  name: { paddingVertical: 2, borderRadius: 12 },
+  container: { height: CHART_HEIGHT },
+  // One labelled view covers each bar, for TalkBack's explore-by-touch.
+  accessibilityLayer: { position: 'absolute', inset: 0, flexDirection: 'row' },
+  column: { flex: 1 },
 });

@@ -43,12 +43,11 @@ export function WeeklyNotes({ childId }: { childId: string }) {
 function Note({ id, weekStart, text }: NoteView) {
   const { t } = useLingui();
   const navigation = useAppNavigation();
-  const date = useFormat().date(weekStart, { day: 'numeric', month: 'long', year: 'numeric' });
+  const date = useFormat().date(weekStart, { day: 'numeric', month: 'short', year: 'numeric' });
   return (
     <Card role="listitem" style={styles.note}>
-      <Text variant="label">{t`Week of ${date}`}</Text>
-      <Text colour="inkSoft">{text}</Text>
-      <View style={styles.share}>
+      <View style={styles.heading}>
+        <Text variant="label" style={styles.week}>{t`Week of ${date}`}</Text>
         <Button
           label={t`Share`}
           kind="quiet"
@@ -56,12 +55,14 @@ function Note({ id, weekStart, text }: NoteView) {
           onPress={() => navigation.navigate('WeeklyCard', { noteId: id })}
         />
       </View>
+      <Text colour="inkSoft">{text}</Text>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   notes: { gap: 12 },
-  note: { gap: 4, paddingBottom: 4 },
-  share: { alignSelf: 'flex-end', marginRight: -12 },
+  note: { gap: 0, paddingTop: 4 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginRight: -16 },
+  week: { flexGrow: 1, maxWidth: '100%', paddingVertical: 8 },
 });

@@ -17,13 +17,13 @@ const modeNames: Record<BedtimeMode, MessageDescriptor> = {
 
 export function BedtimeColours({ mode }: { mode: BedtimeMode }) {
   const { t, i18n } = useLingui();
-  const change = useChangeSettings();
-  const onTheClock = (hour: number) =>
-    DateTime.fromObject({ hour }, { locale: i18n.locales?.[0] }).toLocaleString(
+  const changeSettings = useChangeSettings();
+  const formatHour = (hour: number) =>
+    DateTime.fromObject({ hour }, { zone: 'utc', locale: i18n.locales?.[0] }).toLocaleString(
       DateTime.TIME_SIMPLE,
     );
-  const from = onTheClock(bedtimeHours.from);
-  const until = onTheClock(bedtimeHours.until);
+  const from = formatHour(bedtimeHours.from);
+  const until = formatHour(bedtimeHours.until);
 
   return (
     <Section title={t`Bedtime colours`}>
@@ -31,7 +31,7 @@ export function BedtimeColours({ mode }: { mode: BedtimeMode }) {
         label={t`Bedtime colours`}
         choices={bedtimeModes.map((value) => ({ value, label: t(modeNames[value]) }))}
         value={mode}
-        onChange={(bedtimeMode) => change({ bedtimeMode })}
+        onChange={(bedtimeMode) => changeSettings({ bedtimeMode })}
       />
       <Text variant="caption">{t`A calm, dark look. Auto uses it from ${from} to ${until}.`}</Text>
     </Section>
