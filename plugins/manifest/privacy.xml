@@ -32,7 +32,11 @@
       tools:node="remove" />
     <receiver android:name="com.google.firebase.iid.FirebaseInstanceIdReceiver" tools:node="remove" />
     <service android:name="com.google.firebase.messaging.FirebaseMessagingService" tools:node="remove" />
-    <service android:name="expo.modules.notifications.service.ExpoFirebaseMessagingService" tools:node="remove" />
+    <!-- Its superclass is not on the app's compile classpath, which release lint reports as a fatal error. -->
+    <service
+      android:name="expo.modules.notifications.service.ExpoFirebaseMessagingService"
+      tools:ignore="Instantiatable"
+      tools:node="remove" />
 
     <!-- Exported, and only for benchmarking tools. -->
     <receiver android:name="androidx.profileinstaller.ProfileInstallReceiver" tools:node="remove" />
