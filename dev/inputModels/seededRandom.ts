@@ -24,6 +24,16 @@ export class SeededRandom {
     return uniformFloat64(this.generator) < probability;
   }
 
+  /** `items` must not be empty. */
+  pickItem<Item>(items: readonly Item[]) {
+    return items[this.nextInt(0, items.length - 1)] as Item;
+  }
+
+  /** Each weight must be a positive integer. */
+  pickWeighted<Item>(entries: [weight: number, item: Item][]) {
+    return this.pickItem(entries.flatMap(([weight, item]) => Array<Item>(weight).fill(item)));
+  }
+
   nextAngle() {
     return this.nextFloat(0, 2 * Math.PI);
   }

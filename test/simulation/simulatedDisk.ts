@@ -1,8 +1,8 @@
 import type { StoredFile } from '../../dev/engine/types';
+import type { SeededRandom } from '../../dev/inputModels/seededRandom';
 import type { PretendPhone } from '../../dev/model/pretendPhone';
 import { Signal } from '../../dev/model/signal';
 import type { Counters } from './counters';
-import type { Random } from './random';
 
 export const killTimings = ['before', 'during', 'after'] as const;
 type KillTiming = (typeof killTimings)[number];
@@ -21,7 +21,7 @@ export class SimulatedDisk {
 
   constructor(
     private readonly getPhone: () => PretendPhone,
-    private readonly random: Random,
+    private readonly random: SeededRandom,
     private readonly counters: Counters,
   ) {}
 

@@ -1,4 +1,5 @@
 import { inspect } from 'node:util';
+import { SeededRandom } from '../../dev/inputModels/seededRandom';
 import { PretendPhone } from '../../dev/model/pretendPhone';
 import type { Data } from '../../src/data';
 import { Counters } from './counters';
@@ -8,7 +9,6 @@ import { LockMonitor } from './invariants/lockMonitor';
 import { QuotaMonitor } from './invariants/quotaMonitor';
 import { ReferenceModel } from './invariants/referenceModel';
 import { VolumeMonitor } from './invariants/volumeMonitor';
-import { Random } from './random';
 import { SimulatedApp } from './simulatedApp';
 import { SimulatedDisk } from './simulatedDisk';
 import { generatePhoneState } from './workload/phoneState';
@@ -18,7 +18,7 @@ const TRACE_LENGTH = 30;
 /** One phone with the real engine and data layer. The invariants are checked after each step. */
 export class Simulation {
   readonly counters = new Counters();
-  readonly random: Random;
+  readonly random: SeededRandom;
   readonly disk: SimulatedDisk;
   readonly phone: PretendPhone;
   readonly app: SimulatedApp;
@@ -29,7 +29,7 @@ export class Simulation {
   private violation: Error | null = null;
 
   constructor(readonly seed: number) {
-    this.random = new Random(seed);
+    this.random = new SeededRandom(seed);
     this.disk = new SimulatedDisk(() => this.phone, this.random, this.counters);
     this.phone = new PretendPhone(generatePhoneState(this.random), this.disk);
     this.app = new SimulatedApp(this.phone, this.disk);

@@ -33,13 +33,12 @@ export class VolumeMonitor {
     });
   }
 
-  /** A key press sets the volume explicitly, which cancels a pending restore. */
   recordVolumeKey(isDown: boolean) {
     this.isKeyDown = isDown;
     this.usableSince = null;
     if (!isDown) return;
-    this.expectedVolume = 0;
     this.volumeAtKeyDown = this.phone.state.volume;
+    this.updateState();
   }
 
   checkInvariants() {
@@ -59,7 +58,10 @@ export class VolumeMonitor {
     if (this.model.activeLock) {
       // The volume limit of a new lock may lower a restored volume.
       this.expectedVolume = 0;
-    } else if (volume < this.previousVolume && !this.isKeyDown) {
+    } else if (this.isKeyDown) {
+      // Once the volume is restored, a key may lower it again.
+      if (volume >= this.expectedVolume) this.expectedVolume = 0;
+    } else if (volume < this.previousVolume) {
       this.expectedVolume = Math.max(this.expectedVolume, this.previousVolume);
     }
     if (!this.isPhoneUsable) this.usableSince = null;

@@ -35,7 +35,7 @@ async function changeSettings(simulation: Simulation) {
     await commands.changeSettings({
       unlockGesture: random.pickItem(unlockGestures),
       volumeLimit: random.pickItem([null, 30, 70]),
-      rotationLock: random.nextBoolean(),
+      rotationLock: random.nextBoolean(0.5),
     });
   });
 }

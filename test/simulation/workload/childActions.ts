@@ -60,7 +60,7 @@ function pressPowerKey(simulation: Simulation) {
   for (let index = 0; index < pressCount; index++) {
     simulation.runStep('power key', () => phone.power.press());
   }
-  if (random.nextBoolean()) {
+  if (random.nextBoolean(0.5)) {
     const packageName = random.pickItem([packages.camera, packages.emergency]);
     simulation.runStep(`open ${packageName}`, () => phone.apps.open(packageName));
   }

@@ -32,7 +32,7 @@ export async function simulateDay(simulation: Simulation) {
     if (random.nextBoolean(0.75)) clearFaults(simulation);
     dismissInterruptions(simulation);
     if (random.nextBoolean(0.2)) injectFault(simulation);
-    if (random.nextBoolean()) await performAppAction(simulation);
+    if (random.nextBoolean(0.5)) await performAppAction(simulation);
 
     if (random.nextBoolean(0.05)) await simulatePractice(simulation);
     else await simulateHandOver(simulation);
@@ -42,7 +42,7 @@ export async function simulateDay(simulation: Simulation) {
     simulation.advanceTime(random.nextInt(0, HOUR));
   }
 
-  if (random.nextBoolean()) advanceToTimeBoundary(simulation);
+  if (random.nextBoolean(0.5)) advanceToTimeBoundary(simulation);
   else simulation.advanceTime(random.nextInt(8 * HOUR, random.pickItem([1, 1, 3, 20]) * DAY));
 }
 

@@ -50,7 +50,7 @@ function receiveCall(simulation: Simulation) {
   const { phone, random } = simulation;
   simulation.runStep('ring', () => phone.calls.ring());
   simulation.advanceTime(random.nextInt(0, 8 * SECOND));
-  if (random.nextBoolean()) simulation.runStep('answer call', () => phone.calls.answer());
+  if (random.nextBoolean(0.5)) simulation.runStep('answer call', () => phone.calls.answer());
 }
 
 function soundAlarm(simulation: Simulation) {

@@ -31,7 +31,7 @@ async function attemptLock(simulation: Simulation) {
   simulation.runStep('end video call', () => phone.apps.close(packages.videoCall));
   openApp(simulation, contentPackage);
 
-  if (random.nextBoolean()) {
+  if (random.nextBoolean(0.5)) {
     await placeFromApp(simulation, contentPackage);
   } else {
     const shortcutId = random.pickItem([null, ...presetIds]);
@@ -50,7 +50,7 @@ function simulateTimerExpiry(simulation: Simulation, secondsLeft: number) {
   simulation.advanceTime(Math.max(0, secondsLeft * SECOND + random.nextInt(-4000, 3000)));
   const actionCount = random.nextInt(0, 3);
   for (let index = 0; index < actionCount; index++) {
-    if (random.nextBoolean()) performChildAction(simulation);
+    if (random.nextBoolean(0.5)) performChildAction(simulation);
     else injectFault(simulation);
   }
   simulation.advanceTime(random.nextInt(0, 8 * SECOND));
@@ -60,7 +60,7 @@ async function simulateChildUse(simulation: Simulation) {
   const { random, phone, model } = simulation;
   const maxActionCount = random.nextInt(2, 50);
   for (let index = 0; index < maxActionCount; index++) {
-    if (!model.activeLock && random.nextBoolean()) break;
+    if (!model.activeLock && random.nextBoolean(0.5)) break;
     performChildAction(simulation);
     if (random.nextBoolean(0.08)) injectFault(simulation);
     if (random.nextBoolean(0.3)) dismissInterruptions(simulation);
@@ -68,7 +68,7 @@ async function simulateChildUse(simulation: Simulation) {
     if (random.nextBoolean(0.015)) await performAppAction(simulation);
   }
   const secondsLeft = phone.ours.engine?.getStatus().secondsLeft;
-  if (secondsLeft && random.nextBoolean()) simulateTimerExpiry(simulation, secondsLeft);
+  if (secondsLeft && random.nextBoolean(0.5)) simulateTimerExpiry(simulation, secondsLeft);
 }
 
 function performEmergencyHold(simulation: Simulation) {
@@ -102,7 +102,7 @@ function unlockPhone(simulation: Simulation) {
 function attemptRelock(simulation: Simulation) {
   const { random } = simulation;
   simulation.advanceTime(random.nextInt(0, 75 * SECOND));
-  if (random.nextBoolean()) tapGhost(simulation, 2);
+  if (random.nextBoolean(0.5)) tapGhost(simulation, 2);
   else pressItem(simulation, random.pickItem(['fiveMore', 'endGently']));
   simulation.advanceTime(1500);
 }
@@ -117,7 +117,7 @@ export async function simulateHandOver(simulation: Simulation) {
   }
   dismissInterruptions(simulation);
   simulation.advanceTime(5 * SECOND);
-  if (random.nextBoolean()) pressItem(simulation, 'remove');
+  if (random.nextBoolean(0.5)) pressItem(simulation, 'remove');
 }
 
 export async function simulatePractice(simulation: Simulation) {
