@@ -73,6 +73,27 @@ test('a request to add the tile or widget is answered in the words of the port',
   );
 });
 
+test('the shell reports the accessibility states that the port declares', () => {
+  const [union] = found(read('src/ports/permissions.ts'), /accessibility: (.*);/g);
+  const returnStatements = found(shellFile('PermissionStatus'), /return (.*".*)/g).join();
+  expect(found(returnStatements, /"(\w+)"/g)).toEqual(found(union, /'(\w+)'/g));
+});
+
+test('an installed app has the same fields in Kotlin and TypeScript', () => {
+  const [fields] = found(read('src/ports/launcher.ts'), /interface InstalledApp \{([^}]*)/g);
+  expect(found(shellFile('InstalledApps'), /"(\w+)" to /g)).toEqual(found(fields, /^ +(\w+): /gm));
+});
+
+test('the sticker pack results have the same fields in Kotlin and TypeScript', () => {
+  const resultTypes = found(binding, /(?:listChatApps|addStickerPack)\(.*\): (.*)/g).join();
+  expect(found(shellFile('ChatApps'), /"(\w+)" to /g)).toEqual(found(resultTypes, /(\w+): /g));
+});
+
+// Against compileSdk 35 and later, Kotlin binds these to java.util.List and not to its own extensions.
+test('no Kotlin calls the List methods that throw NoSuchMethodError before Android 15', () => {
+  expect((engine + shell).match(/\.remove(First|Last)\(\)/g)).toBeNull();
+});
+
 test("each preset's shortcut has its own icon", () => {
   const ownIcon = /"(\w+)" -> R\.drawable\.touch_lock_shortcut_\1$/gm;
   expect(found(shell, ownIcon)).toEqual([...presetIds].sort());

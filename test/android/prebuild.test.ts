@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { locales } from '../../lingui.config';
 import { filesUnder } from '../../scripts/kotlin/compiler';
+import { fromRoot } from '../../scripts/paths';
 import {
   componentsOf,
   createAndroidProject,
@@ -34,11 +35,13 @@ afterAll(() => project.remove());
 
 describe('privacy', () => {
   test('a release has these permissions and no others', () => {
-    const permissions = [release, main, ...libraries].flatMap(
-      (manifest) => manifest['uses-permission'] ?? [],
-    );
-    const held = kept(permissions).filter((name) => !removed(permissions).includes(name));
-    expect([...new Set(held)]).toEqual([
+    const listPermissions = (manifest) =>
+      ['uses-permission', 'uses-permission-sdk-23'].flatMap((tag) => manifest[tag] ?? []);
+    const declared = kept([release, main, ...libraries].flatMap(listPermissions));
+    // A removal applies only to manifests of lower priority, so a library cannot remove ours.
+    const removals = removed([release, main].flatMap(listPermissions));
+    const merged = declared.filter((name) => !removals.includes(name));
+    expect([...new Set(merged)]).toEqual([
       'android.permission.FOREGROUND_SERVICE',
       'android.permission.FOREGROUND_SERVICE_SPECIAL_USE',
       'android.permission.POST_NOTIFICATIONS',
@@ -113,15 +116,32 @@ describe('privacy', () => {
     expect(read(project.at('app/build.gradle'))).not.toContain('google-services');
   });
 
+  test('every library component with a Firebase intent filter is removed', () => {
+    const relativeNames = kept(
+      libraries
+        .flatMap(componentsOf)
+        .filter((component) => JSON.stringify(component).includes('com.google.firebase')),
+    );
+    expect(relativeNames).not.toEqual([]);
+    for (const name of relativeNames) {
+      expect(removed(componentsOf(main))).toContainEqual(expect.stringContaining(name));
+    }
+  });
+
+  test('the app ignores the URL that another app can pass to its exported activity', () => {
+    const source = readAll(fromRoot('src')) + readAll(fromRoot('phone'));
+    expect(source.match(/getInitialURL|addEventListener\('url'|\blinking=/g)).toBeNull();
+  });
+
   test('other apps can open ours and, with a permission, read stickers; only the system reaches the tile', () => {
-    const open = [main, ...libraries]
+    const exported = [release, main, ...libraries]
       .flatMap(componentsOf)
       .filter(({ $ }) => $['tools:node'] !== 'remove' && $['android:exported'] !== 'false')
       .map(({ $ }) => [
         $['android:name'],
         $['android:permission'] ?? $['android:readPermission'] ?? null,
       ]);
-    expect(Object.fromEntries(open)).toEqual({
+    expect(Object.fromEntries(exported)).toEqual({
       '.MainActivity': null,
       [`${shellPackage}.GhostTile`]: 'android.permission.BIND_QUICK_SETTINGS_TILE',
       [`${shellPackage}.StickerProvider`]: 'com.whatsapp.sticker.READ',
@@ -191,6 +211,15 @@ describe('the generated project', () => {
     expect(read(project.at('gradle.properties'))).toContain('android.minSdkVersion=28');
     const declared = read(project.at('app/src/main/res/xml/locales_config.xml'));
     expect(found(declared, /android:name="(\w+)"/g)).toEqual([...locales].sort());
+  });
+
+  test('gives Gradle enough metaspace for release lint', () => {
+    expect(
+      found(
+        read(project.at('gradle.properties')),
+        /^org\.gradle\.jvmargs=.*MaxMetaspaceSize=(\w+)/gm,
+      ),
+    ).toEqual(['1024m']);
   });
 
   test(
