@@ -9,4 +9,10 @@ config.resolver.resolveRequest = (context, moduleName, platform) => {
   return context.resolveRequest({ ...context, mainFields }, moduleName, platform);
 };
 
+// Expo's default transform emits a getter for every export. Babel's CommonJS transform, which is
+// React Native's default, emits assignments and so a smaller bundle.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: false, inlineRequires: false },
+});
+
 module.exports = config;
