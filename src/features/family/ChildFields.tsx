@@ -25,13 +25,13 @@ const colourNames: Record<ColourName, MessageDescriptor> = {
   lemon: msg`Lemon`,
 };
 
-const goalStops = [5, 10, 15, 20, 30, 45, 60, 75, 90, 120, 150, 180, 240];
-const FIRST_GOAL = 60;
+const GOAL_MINUTE_OPTIONS = [5, 10, 15, 20, 30, 45, 60, 75, 90, 120, 150, 180, 240];
+const DEFAULT_GOAL_MINUTES = 60;
 
 export function ChildFields(props: { control: Control<ChildDraft>; unnamed: boolean }) {
   const { control, unnamed } = props;
   const { t } = useLingui();
-  const duration = useDuration();
+  const formatDuration = useDuration();
   const name = useController({ control, name: 'name' });
   const colour = useController({ control, name: 'colour' }).field;
   const goal = useController({ control, name: 'dailyGoalMinutes' }).field;
@@ -52,10 +52,10 @@ export function ChildFields(props: { control: Control<ChildDraft>; unnamed: bool
         <Text variant="label">{t`Colour`}</Text>
         <PictureChoices
           label={t`Colour`}
-          choices={(Object.keys(childColours) as ColourName[]).map((each) => ({
-            value: childColours[each],
-            label: t(colourNames[each]),
-            picture: <View style={{ flex: 1, backgroundColor: childColours[each] }} />,
+          choices={(Object.keys(childColours) as ColourName[]).map((colourName) => ({
+            value: childColours[colourName],
+            label: t(colourNames[colourName]),
+            picture: <View style={{ flex: 1, backgroundColor: childColours[colourName] }} />,
           }))}
           value={colour.value}
           onPress={colour.onChange}
@@ -65,19 +65,21 @@ export function ChildFields(props: { control: Control<ChildDraft>; unnamed: bool
         <SwitchRow
           icon={Flag}
           label={t`Daily goal`}
-          detail={t`Only a guide: it never stops a hand-over. Calls and listening do not count.`}
           value={goal.value !== null}
-          onChange={(on) => goal.onChange(on ? FIRST_GOAL : null)}
+          onChange={(enabled) => goal.onChange(enabled ? DEFAULT_GOAL_MINUTES : null)}
         />
         {goal.value !== null && (
           <Stepper
             label={t`Daily goal`}
-            stops={goalStops}
+            stops={GOAL_MINUTE_OPTIONS}
             value={goal.value}
-            format={duration}
+            format={formatDuration}
             onChange={goal.onChange}
           />
         )}
+        <Text variant="caption" style={{ paddingBottom: 12 }}>
+          {t`Only a guide: it never stops a hand-over. Calls and listening do not count.`}
+        </Text>
       </Card>
     </>
   );

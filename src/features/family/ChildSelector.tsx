@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Star from 'lucide-react-native/icons/star';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ChildView } from '../../data/queries/children';
 import { Avatar } from '../../ui/Avatar';
@@ -12,15 +13,30 @@ import { useAppNavigation } from '../../ui/routes';
 
 interface Props {
   all: ChildView[];
-  shown: ChildView;
+  selectedChild: ChildView;
   canAdd: boolean;
   onChange: (childId: string) => void;
 }
 
-export function ChildSelector({ all, shown, canAdd, onChange }: Props) {
+export function ChildSelector({ all, selectedChild, canAdd, onChange }: Props) {
   const { t } = useLingui();
   const navigation = useAppNavigation();
-  const { name } = shown;
+  const { name } = selectedChild;
+
+  // `all` is in creation order, so a child saved in the editor appears at this index.
+  const newChildIndex = useRef<number | null>(null);
+  useEffect(() => {
+    const newChild = newChildIndex.current === null ? undefined : all[newChildIndex.current];
+    if (!newChild) return;
+    newChildIndex.current = null;
+    onChange(newChild.id);
+  }, [all, onChange]);
+
+  function addChild() {
+    newChildIndex.current = all.length;
+    navigation.navigate(canAdd ? 'ChildEditor' : 'Premium');
+  }
+
   return (
     <View style={styles.selector}>
       <Chips
@@ -30,7 +46,7 @@ export function ChildSelector({ all, shown, canAdd, onChange }: Props) {
           label: child.name,
           leading: <Avatar name={child.name} colour={child.colour} size={28} />,
         }))}
-        value={shown.id}
+        value={selectedChild.id}
         onChange={onChange}
       />
       <View style={styles.actions}>
@@ -38,16 +54,11 @@ export function ChildSelector({ all, shown, canAdd, onChange }: Props) {
           label={t`Edit child`}
           kind="quiet"
           icon={Pencil}
-          onPress={() => navigation.navigate('ChildEditor', { childId: shown.id })}
+          onPress={() => navigation.navigate('ChildEditor', { childId: selectedChild.id })}
         />
-        <Button
-          label={t`Add child`}
-          kind="quiet"
-          icon={Plus}
-          onPress={() => navigation.navigate(canAdd ? 'ChildEditor' : 'Premium')}
-        />
+        <Button label={t`Add child`} kind="quiet" icon={Plus} onPress={addChild} />
       </View>
-      {shown.locked && (
+      {selectedChild.locked && (
         <Banner
           icon={Star}
           title={t`This history is kept for you`}

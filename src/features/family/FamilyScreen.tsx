@@ -15,7 +15,7 @@ import { WeekTotals } from './WeekTotals';
 export function FamilyScreen() {
   const { t } = useLingui();
   const navigation = useAppNavigation();
-  // Looking at a child's week does not make them the one who is handed the phone.
+  // Local state: viewing a child's history must not change `activeChildId`.
   const [childId, setChildId] = useState<string | null>(null);
   const family = useQuery('family', childId);
 
@@ -24,7 +24,7 @@ export function FamilyScreen() {
       <Loaded query={family}>
         {({ children, child, today, days, totals, sessions, hasHistory }) => (
           <>
-            <ChildSelector {...children} shown={child} onChange={setChildId} />
+            <ChildSelector {...children} selectedChild={child} onChange={setChildId} />
             {hasHistory ? (
               <Fragment key={child.id}>
                 <NewNoteBanner childId={child.id} today={today} />

@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   textRow: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   label: { flexGrow: 1, maxWidth: '100%' },
-  value: { fontFamily: fonts.control },
+  value: { marginLeft: 'auto', fontFamily: fonts.control },
   swatch: { width: 16, height: 16, borderRadius: 5, borderWidth: 1.5 },
   dashes: { flexDirection: 'row', gap: 4 },
   dash: { width: 6, height: 2 },

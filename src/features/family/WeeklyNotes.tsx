@@ -6,6 +6,7 @@ import type { NoteView } from '../../data/queries/family';
 import { useQuery } from '../../data/react';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { IconButton } from '../../ui/IconButton';
 import { useAppNavigation } from '../../ui/routes';
 import { Section } from '../../ui/Section';
 import { Loaded } from '../../ui/States';
@@ -48,9 +49,9 @@ function Note({ id, weekStart, text }: NoteView) {
     <Card role="listitem" style={styles.note}>
       <View style={styles.heading}>
         <Text variant="label" style={styles.week}>{t`Week of ${date}`}</Text>
-        <Button
-          label={t`Share`}
-          kind="quiet"
+        <IconButton
+          label={t`Share the week of ${date}`}
+          colour="action"
           icon={Share2}
           onPress={() => navigation.navigate('WeeklyCard', { noteId: id })}
         />
@@ -63,6 +64,6 @@ function Note({ id, weekStart, text }: NoteView) {
 const styles = StyleSheet.create({
   notes: { gap: 12 },
   note: { gap: 0, paddingTop: 4 },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginRight: -16 },
-  week: { flexGrow: 1, maxWidth: '100%', paddingVertical: 8 },
+  heading: { flexDirection: 'row', alignItems: 'center', marginRight: -12 },
+  week: { flex: 1, paddingVertical: 8 },
 });

@@ -13,26 +13,26 @@ interface Props extends MoveSummary {
   onClose: () => void;
 }
 
-export function ImportSheet({ onImport, onClose, ...file }: Props) {
+export function ImportSheet({ onImport, onClose, ...summary }: Props) {
   const { t, i18n } = useLingui();
   const format = useFormat();
-  const date = (instant: number) => format.date(instant, DateTime.DATE_MED);
+  const formatDate = (epochMs: number) => format.date(epochMs, DateTime.DATE_MED);
   const { defaultChildName } = wording(i18n);
 
   return (
     <Sheet title={t`Import this file?`} onClose={onClose}>
       <Facts>
-        <Fact label={t`Exported`}>{date(file.exportedAt)}</Fact>
+        <Fact label={t`Exported`}>{formatDate(summary.exportedAt)}</Fact>
         <Fact label={t`Children`}>
-          {file.childNames.map((name) => name ?? defaultChildName).join(', ')}
+          {summary.childNames.map((name) => name ?? defaultChildName).join('\n')}
         </Fact>
-        <Fact label={t`Your own moments`}>{format.number(file.moments)}</Fact>
-        <Fact label={t`Pinned apps`}>{format.number(file.pinnedApps)}</Fact>
-        <Fact label={t`Hand-overs`}>{format.number(file.handOvers)}</Fact>
-        {file.history && (
+        <Fact label={t`Your own moments`}>{format.number(summary.moments)}</Fact>
+        <Fact label={t`Pinned apps`}>{format.number(summary.pinnedApps)}</Fact>
+        <Fact label={t`Hand-overs`}>{format.number(summary.handOvers)}</Fact>
+        {summary.history && (
           <Fact
             label={t`History`}
-          >{`${date(file.history.from)} – ${date(file.history.until)}`}</Fact>
+          >{`${formatDate(summary.history.from)} – ${formatDate(summary.history.until)}`}</Fact>
         )}
       </Facts>
       <Text colour="inkSoft">

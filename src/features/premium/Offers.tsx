@@ -9,21 +9,21 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { CheckRow } from '../../ui/Row';
 import { LoadingState } from '../../ui/States';
-import { offerWords } from './offerWords';
-import type { Shelf } from './useStore';
+import { getOfferLabels } from './offerLabels';
+import type { StoreQuery } from './useStore';
 
 interface Props {
-  shelf: Shelf;
-  chosen: BillingPeriod | undefined;
-  onChoose: (period: BillingPeriod) => void;
+  storeQuery: StoreQuery;
+  selectedPeriod: BillingPeriod | undefined;
+  onSelect: (period: BillingPeriod) => void;
 }
 
 /** The plans, or the reason that none can be bought now. */
-export function Offers({ shelf, chosen, onChoose }: Props) {
+export function Offers({ storeQuery, selectedPeriod, onSelect }: Props) {
   const { t } = useLingui();
-  if (shelf.status === 'loading') return <LoadingState />;
+  if (storeQuery.status === 'loading') return <LoadingState />;
 
-  if (shelf.value?.held === 'pending') {
+  if (storeQuery.value?.purchaseStatus === 'pending') {
     // Play refunds a purchase that the app has not acknowledged within three days.
     return (
       <Banner
@@ -34,7 +34,7 @@ export function Offers({ shelf, chosen, onChoose }: Props) {
     );
   }
 
-  if (shelf.value?.held === 'active') {
+  if (storeQuery.value?.purchaseStatus === 'active') {
     return (
       <Banner
         icon={CircleCheck}
@@ -45,7 +45,7 @@ export function Offers({ shelf, chosen, onChoose }: Props) {
     );
   }
 
-  if (!shelf.value?.offers.length) {
+  if (!storeQuery.value?.offers.length) {
     return (
       <>
         <Banner
@@ -53,16 +53,16 @@ export function Offers({ shelf, chosen, onChoose }: Props) {
           title={t`Google Play is not answering`}
           message={t`Check that the phone is online and signed in to the Play Store.`}
         />
-        <Button label={t`Try again`} kind="secondary" onPress={shelf.retry} />
+        <Button label={t`Try again`} kind="secondary" onPress={storeQuery.retry} />
       </>
     );
   }
 
   return (
     <View role="radiogroup" aria-label={t`Plan`} style={{ gap: 8 }}>
-      {shelf.value.offers.map((offer) => {
-        const { name, cost } = offerWords(offer);
-        const checked = offer.period === chosen;
+      {storeQuery.value.offers.map((offer) => {
+        const { name, cost } = getOfferLabels(offer);
+        const checked = offer.period === selectedPeriod;
         return (
           <Card key={offer.period} tone={checked ? 'action' : 'plain'} rows>
             <CheckRow
@@ -70,7 +70,7 @@ export function Offers({ shelf, chosen, onChoose }: Props) {
               label={t(name)}
               detail={t(cost)}
               checked={checked}
-              onPress={() => onChoose(offer.period)}
+              onPress={() => onSelect(offer.period)}
             />
           </Card>
         );

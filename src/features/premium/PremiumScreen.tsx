@@ -9,21 +9,22 @@ import { Loaded } from '../../ui/States';
 import { Text } from '../../ui/Text';
 import { Features } from './Features';
 import { Offers } from './Offers';
-import { offerWords } from './offerWords';
-import { Standing } from './Standing';
+import { getOfferLabels } from './offerLabels';
+import { StatusHeader } from './StatusHeader';
 import { useStore } from './useStore';
 
 export function PremiumScreen() {
   const { t } = useLingui();
   const { launcher } = usePorts();
   const premium = useQuery('premium');
-  const { shelf, buy, restore } = useStore();
+  const { storeQuery, buyPlan, restorePurchase } = useStore();
   const [period, setPeriod] = useState<BillingPeriod>('yearly');
 
   // The two plans are separate products, so Play would sell a subscriber the other one as well.
-  const mayBuy = premium.value && premium.value.stage !== 'paid' && shelf.value?.held === 'none';
-  const offers = mayBuy ? (shelf.value?.offers ?? []) : [];
-  const offer = offers.find((each) => each.period === period) ?? offers[0];
+  const canBuy =
+    premium.value && premium.value.stage !== 'paid' && storeQuery.value?.purchaseStatus === 'none';
+  const offers = canBuy ? (storeQuery.value?.offers ?? []) : [];
+  const offer = offers.find((candidate) => candidate.period === period) ?? offers[0];
 
   return (
     <StackScreen
@@ -31,9 +32,9 @@ export function PremiumScreen() {
       footer={
         offer && (
           <>
-            <Button label={t`Subscribe`} onPress={() => buy(offer.period)} />
+            <Button label={t`Subscribe`} onPress={() => buyPlan(offer.period)} />
             <Text variant="caption" centred>
-              {t(offerWords(offer).terms)}
+              {t(getOfferLabels(offer).terms)}
             </Text>
           </>
         )
@@ -42,11 +43,11 @@ export function PremiumScreen() {
       <Loaded query={premium}>
         {(status) => (
           <>
-            <Standing {...status} />
-            <Features />
+            <StatusHeader {...status} />
             {status.stage !== 'paid' && (
-              <Offers shelf={shelf} chosen={offer?.period} onChoose={setPeriod} />
+              <Offers storeQuery={storeQuery} selectedPeriod={offer?.period} onSelect={setPeriod} />
             )}
+            <Features />
             {status.stage !== 'free' && (
               <Button
                 label={t`Manage or cancel`}
@@ -54,7 +55,7 @@ export function PremiumScreen() {
                 onPress={() => launcher.openSubscriptions()}
               />
             )}
-            <Button label={t`Restore`} kind="quiet" onPress={restore} />
+            <Button label={t`Restore`} kind="quiet" onPress={restorePurchase} />
             <Text variant="caption" centred>
               {t`Google Play takes the payment. Cancel there at any time, under Payments and subscriptions, and keep Premium for the time you paid for. The lock itself stays free.`}
             </Text>

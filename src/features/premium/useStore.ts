@@ -7,51 +7,51 @@ import { usePorts } from '../../ui/ports';
 import { useAppNavigation } from '../../ui/routes';
 import { useAnswer } from '../../ui/useAnswer';
 
-/** What the store offers and already lists for this parent, and how each request to it went. */
+/** Loads the offers and the purchase status, and reports each store request's result in a toast. */
 export function useStore() {
   const { t } = useLingui();
   const { entitlements } = usePorts();
   const { commands } = useData();
   const navigation = useAppNavigation();
-  const shelf = useAnswer(
+  const storeQuery = useAnswer(
     useCallback(async () => {
       const offers = await entitlements.offerings();
-      return { offers, held: (await entitlements.checkEntitlements()).status };
+      return { offers, purchaseStatus: (await entitlements.checkEntitlements()).status };
     }, [entitlements]),
   );
 
-  const pending = () => toast.info(t`Google Play is waiting for your payment.`);
+  const showPendingToast = () => toast.info(t`Google Play is waiting for your payment.`);
 
-  async function buy(period: BillingPeriod) {
-    // Asked again even after a failure, which may have come after the parent paid.
-    const result = await commands.purchase(period).finally(shelf.retry);
-    const replies = {
+  async function buyPlan(period: BillingPeriod) {
+    // Refetch after a rejection too: the payment may have completed before the error.
+    const result = await commands.purchase(period).finally(storeQuery.retry);
+    const toastByResult = {
       active: () => toast.success(t`Premium is on. Thank you!`),
       cancelled: () => toast.info(t`Purchase cancelled. You have not been charged.`),
       refused: () =>
         toast.error(t`The purchase was refused. Check your payment method in Google Play.`),
-      pending,
+      pending: showPendingToast,
     };
-    replies[result]();
+    toastByResult[result]();
     if (result === 'active' && navigation.isFocused()) navigation.goBack();
   }
 
-  async function restore() {
+  async function restorePurchase() {
     const result = await commands.restore().catch(() => 'failed' as const);
-    const replies = {
+    const toastByResult = {
       active: () => toast.success(t`Premium is restored.`),
       none: () => toast.info(t`This Google account has no subscription to restore.`),
       failed: () =>
         toast.error(
           t`Could not restore. Check that Google Play opens and the phone has free space.`,
         ),
-      pending,
+      pending: showPendingToast,
     };
-    replies[result]();
-    shelf.retry();
+    toastByResult[result]();
+    storeQuery.retry();
   }
 
-  return { shelf, buy, restore };
+  return { storeQuery, buyPlan, restorePurchase };
 }
 
-export type Shelf = ReturnType<typeof useStore>['shelf'];
+export type StoreQuery = ReturnType<typeof useStore>['storeQuery'];

@@ -9,7 +9,7 @@ import { Loaded } from '../../ui/States';
 import { Text } from '../../ui/Text';
 import { BedtimeColours } from './BedtimeColours';
 import { GestureChoice } from './GestureChoice';
-import { GhostPlace } from './GhostPlace';
+import { GhostAppearance } from './GhostAppearance';
 import { OneTap } from './OneTap';
 import { PhoneLinks } from './PhoneLinks';
 import { PremiumLink } from './PremiumLink';
@@ -34,7 +34,7 @@ export function SettingsScreen() {
                 onPress={() => navigation.navigate('Premium')}
               />
             )}
-            <GhostPlace {...settings.chosen} />
+            <GhostAppearance {...settings.chosen} />
             <GestureChoice {...settings} />
             <WhileLocked {...settings} />
             <BedtimeColours mode={settings.chosen.bedtimeMode} />

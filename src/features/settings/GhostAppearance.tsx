@@ -1,7 +1,7 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { GhostSize } from '../../ports/plan';
 import { ghostSizes, type Preferences } from '../../rules/settings';
 import { Card } from '../../ui/Card';
@@ -17,21 +17,33 @@ const sizeNames: Record<GhostSize, MessageDescriptor> = {
   l: msg`Large`,
 };
 
-export function GhostPlace({ position, size }: Preferences) {
+/** In dp at fontScale 1. With less space than this, the list wraps below the preview. */
+const MIN_SIZE_LIST_WIDTH = 112;
+
+export function GhostAppearance({ position, size }: Preferences) {
   const { t } = useLingui();
-  const change = useChangeSettings();
+  const changeSettings = useChangeSettings();
+  const { fontScale } = useWindowDimensions();
   return (
     <Section title={t`Ghost position and size`}>
       <Card style={styles.card}>
-        <GhostPreview position={position} size={size} onMove={(to) => change({ position: to })} />
-        <View role="radiogroup" aria-label={t`Ghost size`} style={styles.sizes}>
-          {ghostSizes.map((each) => (
+        <GhostPreview
+          position={position}
+          size={size}
+          onMove={(newPosition) => changeSettings({ position: newPosition })}
+        />
+        <View
+          role="radiogroup"
+          aria-label={t`Ghost size`}
+          style={{ flexGrow: 1, flexBasis: MIN_SIZE_LIST_WIDTH * fontScale }}
+        >
+          {ghostSizes.map((sizeOption) => (
             <CheckRow
-              key={each}
+              key={sizeOption}
               role="radio"
-              label={t(sizeNames[each])}
-              checked={each === size}
-              onPress={() => change({ size: each })}
+              label={t(sizeNames[sizeOption])}
+              checked={sizeOption === size}
+              onPress={() => changeSettings({ size: sizeOption })}
             />
           ))}
         </View>
@@ -51,6 +63,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: 16,
   },
-  sizes: { flexGrow: 1 },
   hint: { width: '100%' },
 });

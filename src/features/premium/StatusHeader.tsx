@@ -7,8 +7,8 @@ import { Banner } from '../../ui/Banner';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
 
-/** It gives no renewal date: Play does not report one, and ours is only worked out. */
-export function Standing({ stage, period, until }: PremiumStatus) {
+/** Shows no renewal date: Play does not report one, and `expiresAt` is an estimate. */
+export function StatusHeader({ stage, period, until }: PremiumStatus) {
   const { t } = useLingui();
   const format = useFormat();
 

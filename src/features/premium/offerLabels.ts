@@ -2,7 +2,7 @@ import { msg } from '@lingui/core/macro';
 import type { Offering } from '../../ports/entitlementProvider';
 
 /** Play requires the price, how often it is charged and the renewal to show before a purchase. */
-export const offerWords = ({ period, price }: Offering) =>
+export const getOfferLabels = ({ period, price }: Offering) =>
   ({
     monthly: {
       name: msg`Monthly`,
