@@ -41,3 +41,13 @@ describe('with keepCall, after the screen is turned off and on', () => {
     expect(phone.shielded).toBe(false);
   });
 });
+
+it('pauses at the end of the timer when the screen went off after an emergency screen', () => {
+  const phone = createLockedPhone({ timerMinutes: 5 });
+  phone.power.press();
+  phone.apps.open(packages.emergency);
+  phone.navigate('back');
+  phone.power.press();
+  phone.advance(6 * MINUTE_MS);
+  expect(phone.state.player).toBeNull();
+});

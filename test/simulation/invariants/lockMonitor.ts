@@ -1,5 +1,5 @@
 import { lockScreen } from '../../../dev/model/display';
-import { isUrgent } from '../../../dev/model/packages';
+import { isUrgent, packages } from '../../../dev/model/packages';
 import type { PretendPhone } from '../../../dev/model/pretendPhone';
 import type { Receiver } from '../../../dev/model/touchscreen';
 import type { EndReason } from '../../../src/ports/journal';
@@ -21,6 +21,8 @@ export class LockMonitor {
   private fadeEndsAt = -Infinity;
   /** A ring, a call or an emergency screen postpones the fade. */
   private isFadeDeferred = false;
+  /** Behind the keyguard, the engine gets no event when an emergency screen closes. */
+  private isEmergencyAssumed = false;
   private secondsLeft: number | null = null;
 
   constructor(
@@ -90,11 +92,12 @@ export class LockMonitor {
     if (!state.screenOn) this.holdStartedAt = null;
     if (this.isFadeDeferred) this.fadeEndsAt = now + FADE_MS;
 
-    const isInterrupted =
-      state.call !== 'none' || state.inVideoCall || state.alarmSounding || isUrgent(foreground);
-    // Behind the keyguard, the engine gets no event when an emergency screen closes.
-    const remainsDeferred = this.isFadeDeferred && state.keyguardLocked;
-    this.isFadeDeferred = now < this.fadeEndsAt && (isInterrupted || remainsDeferred);
+    if (foreground === packages.emergency) this.isEmergencyAssumed = true;
+    else if (!state.keyguardLocked) this.isEmergencyAssumed = false;
+
+    const hasCallOrAlarm = state.call !== 'none' || state.inVideoCall || state.alarmSounding;
+    const isEmergencyVisible = this.isEmergencyAssumed && state.screenOn;
+    this.isFadeDeferred = now < this.fadeEndsAt && (hasCallOrAlarm || isEmergencyVisible);
   }
 
   private checkEndReason(endReason: EndReason) {
