@@ -25,7 +25,10 @@ module.exports = {
       preset: 'jest-expo/android',
       testMatch: ['<rootDir>/test/**/*.test.tsx'],
       resolver: 'react-native-worklets/jest/resolver.js',
-      transform: { '\\.mjs$': 'babel-jest' },
+      transform: {
+        '\\.mjs$': 'babel-jest',
+        '\\.lot$': 'jest-expo/src/preset/assetFileTransformer.js',
+      },
       setupFiles: ['<rootDir>/test/screens/setup.js', 'react-native-gesture-handler/jestSetup.js'],
       transformIgnorePatterns: [
         `/node_modules/(?!(${untranspiled.join('|')}))`,

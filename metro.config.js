@@ -2,6 +2,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// Lottie animations, which the native view loads from a resource.
+config.resolver.assetExts.push('lot');
+
 // This entry point has its own package.json without "exports", so Metro selects its CommonJS build,
 // which adds second, CommonJS copies of valibot and react-hook-form to the bundle.
 config.resolver.resolveRequest = (context, moduleName, platform) => {

@@ -3,5 +3,5 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
-config.resolver.assetExts.push('wasm');
+config.resolver.assetExts.push('lot', 'wasm');
 module.exports = config;

@@ -3,7 +3,8 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 
 const font = '@expo-google-fonts/nunito/700Bold/Nunito_700Bold.ttf';
-const assetFolders = ['animations', 'pictures', 'stickers'];
+const assetDirectories = ['animations', 'pictures', 'stickers'];
+const metroOnlyExtensions = ['.lot', '.ts'];
 /** The other icons are the launcher's and the splash screen's, which app.json hands to Expo. */
 const shellIcon = /^(notification|tile|widget|shortcut).*\.png$/;
 
@@ -12,10 +13,10 @@ async function copyArt(projectRoot: string, target: string) {
   const assets = path.join(target, 'assets/touch-lock');
   await fs.rm(target, { recursive: true, force: true });
 
-  for (const folder of assetFolders) {
-    await fs.cp(path.join(source, folder), path.join(assets, folder), {
+  for (const directory of assetDirectories) {
+    await fs.cp(path.join(source, directory), path.join(assets, directory), {
       recursive: true,
-      filter: (file) => path.extname(file) !== '.ts',
+      filter: (file) => !metroOnlyExtensions.includes(path.extname(file)),
     });
   }
   await fs.cp(

@@ -1,20 +1,22 @@
 import { DotLottieReact, type DotLottie } from '@lottiefiles/dotlottie-react';
 import { useEffect, useState } from 'react';
 
-const files = require.context('../../assets/animations', false, /\.json$/);
+const files = require.context('../../assets/animations', false, /\.(json|lot)$/);
 const reducedMotion = matchMedia('(prefers-reduced-motion: reduce)');
 const renderConfig = { autoResize: true };
 
 interface Props {
   /** A file in assets/animations. */
-  name: string;
+  fileName: string;
   loop: boolean;
   paused?: boolean;
 }
 
 /** Under reduced motion it does as Lottie does on Android: a one-off jumps to its last frame. */
-export function Lottie({ name, loop, paused = false }: Props) {
+export function Lottie({ fileName, loop, paused = false }: Props) {
   const [player, setPlayer] = useState<DotLottie | null>(null);
+  // Metro resolves a .lot file to its URL, and a .json file to its content.
+  const source = files<string | Record<string, unknown>>(`./${fileName}`);
 
   useEffect(() => {
     if (!player) return;
@@ -31,7 +33,7 @@ export function Lottie({ name, loop, paused = false }: Props) {
   return (
     <DotLottieReact
       aria-hidden
-      data={files<Record<string, unknown>>(`./${name}.json`)}
+      {...(typeof source === 'string' ? { src: source } : { data: source })}
       loop={loop}
       renderConfig={renderConfig}
       dotLottieRefCallback={setPlayer}

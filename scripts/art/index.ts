@@ -3,7 +3,7 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 
 import { activityPictures } from '../../src/ui/art/activities';
 import { fromRoot } from '../paths';
-import { animationFiles } from './animations';
+import { buildAnimationFiles } from './animations';
 import { iconFiles } from './icons';
 import { toPng } from './render';
 import { stickerFiles } from './stickers/pack';
@@ -25,7 +25,7 @@ const pictureFiles = () =>
   );
 
 async function drawAssets() {
-  await replaceFolder('animations', animationFiles());
+  await replaceFolder('animations', buildAnimationFiles());
   await replaceFolder('pictures', pictureFiles());
   await replaceFolder('icons', await iconFiles());
   await replaceFolder('stickers', await stickerFiles());

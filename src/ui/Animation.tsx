@@ -1,11 +1,11 @@
-import LottieView, { type AnimationObject } from 'lottie-react-native';
+import LottieView, { type LottieViewProps } from 'lottie-react-native';
 import { useEffect, useRef } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 interface Props {
   /** A file imported from assets/animations. */
-  source: AnimationObject;
+  source: LottieViewProps['source'];
   /** Must give it a size. */
   style: StyleProp<ViewStyle>;
   loop?: boolean;

@@ -1,4 +1,8 @@
-import { animationFiles, animations } from '../../scripts/art/animations';
+import {
+  buildAnimationFiles,
+  animations,
+  getAnimationFileName,
+} from '../../scripts/art/animations';
 import { bezier, contours } from '../../scripts/art/lottie/contours';
 import { scalar } from '../../scripts/art/lottie/keyframes';
 import { toLottie } from '../../scripts/art/lottie/toLottie';
@@ -11,7 +15,7 @@ const frame = (name, time) => toPng(animations[name].at(time), 96);
 
 describe('the animations', () => {
   it('are committed as their sources draw them (or else run `npm run art`)', () => {
-    const stale = Object.entries(animationFiles())
+    const stale = Object.entries(buildAnimationFiles())
       .filter(([file, json]) => readAsset(`animations/${file}`).toString() !== json)
       .map(([file]) => file);
     expect(stale).toEqual([]);
@@ -40,7 +44,7 @@ describe('the animations', () => {
   });
 
   it.each(Object.keys(animations))('%s gives each type first, as lottie-android needs', (name) => {
-    const json = readAsset(`animations/${name}.json`).toString();
+    const json = readAsset(`animations/${getAnimationFileName(name)}`).toString();
     expect(new Set(json.match(/."ty":/g))).toEqual(new Set(['{"ty":']));
   });
 });

@@ -35,7 +35,7 @@ export function Cartoons() {
       <button className="picture" {...player.surface}>
         <span style={tint(current)}>
           <Lottie
-            name="pretend-video"
+            fileName="pretend-video.lot"
             loop
             paused={!player.playing || foreground !== packages.video}
           />

@@ -33,7 +33,7 @@ export function Item({ item, perform }: Props) {
             data-animation={item.name}
             style={{ opacity: item.opacity }}
           >
-            <Lottie name={item.name} loop={item.loop} />
+            <Lottie fileName={`${item.name}.json`} loop={item.loop} />
           </div>
           {actionButton(item.action)}
         </>

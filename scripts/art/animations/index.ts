@@ -4,7 +4,7 @@ import { floating, lifting, locked, locking, unlocking } from './guard';
 import { pretendVideo } from './pretendVideo';
 import { sleepy } from './sleepy';
 
-export const animations = {
+const overlayAnimations = {
   'ghost-floating': floating,
   'ghost-locking': locking,
   'ghost-locked': locked,
@@ -12,14 +12,18 @@ export const animations = {
   'ghost-unlocking': unlocking,
   'ghost-sleepy': sleepy,
   sparkle,
-  celebration,
-  'pretend-video': pretendVideo,
 };
 
-export const animationFiles = () =>
+export const animations = { ...overlayAnimations, celebration, 'pretend-video': pretendVideo };
+
+/** Metro inlines a .json import in the bundle, so those that screens import use Lottie's own extension. */
+export const getAnimationFileName = (name: string) =>
+  name in overlayAnimations ? `${name}.json` : `${name}.lot`;
+
+export const buildAnimationFiles = () =>
   Object.fromEntries(
     Object.entries(animations).map(([name, animation]) => [
-      `${name}.json`,
+      getAnimationFileName(name),
       JSON.stringify(toLottie(name, animation)),
     ]),
   );

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useEffectEvent, useState } from 'react';
-import celebration from '../../../assets/animations/celebration.json';
+import celebration from '../../../assets/animations/celebration.lot';
 import type { EndReason } from '../../ports/journal';
 import { Animation } from '../../ui/Animation';
 import { Button } from '../../ui/Button';
@@ -53,12 +53,7 @@ export function PracticeScreen() {
         }
       >
         <StoryPage
-          picture={
-            <Animation
-              source={celebration}
-              style={{ width: '85%', aspectRatio: celebration.w / celebration.h }}
-            />
-          }
+          picture={<Animation source={celebration} style={{ width: '85%', aspectRatio: 1 }} />}
           title={rehearsed ? t`You can always get out` : t`You did it!`}
           message={
             rehearsed
