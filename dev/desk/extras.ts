@@ -9,7 +9,6 @@ export interface Extras {
   /** Each install has its own, so that a fresh one never waits for the old one to be deleted. */
   databaseName: string;
   language: string;
-  largeText: boolean;
   storePresent: boolean;
   subscription: StoreAnswer;
   chatRefusesPacks: boolean;
@@ -27,7 +26,6 @@ export interface Extras {
 export const freshExtras = (): Extras => ({
   databaseName: `touch-lock-${crypto.randomUUID()}`,
   language: 'en-GB',
-  largeText: false,
   storePresent: true,
   subscription: { status: 'none' },
   chatRefusesPacks: false,

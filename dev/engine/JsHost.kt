@@ -62,8 +62,9 @@ private object JsJson : Json {
 private class JsScreen(private val screen: dynamic) : Screen {
     override fun display(): Display {
         val display = screen.display()
-        val safe = display.safeArea
-        return Display(display.width, display.height, Rect(safe.left, safe.top, safe.width, safe.height))
+        val area = display.safeArea
+        val safeArea = Rect(area.left, area.top, area.width, area.height)
+        return Display(display.width, display.height, safeArea, display.fontScale)
     }
 
     override fun setWindow(window: OverlayWindow?): Boolean = screen.setWindow(window?.toJson())

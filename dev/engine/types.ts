@@ -20,6 +20,7 @@ export interface Display {
   width: number;
   height: number;
   safeArea: Rect;
+  fontScale: number;
 }
 
 export type Control = 'lock' | 'unlock' | 'remove' | 'fiveMore' | 'endGently' | 'seeOptions';

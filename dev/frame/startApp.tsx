@@ -12,7 +12,7 @@ import { runErrands } from './errands';
 function followDisplay({ phone, extras }: Desk) {
   const page = document.documentElement;
   page.lang = extras.language;
-  page.classList.toggle('large-text', extras.largeText);
+  page.classList.toggle('large-text', phone.state.largeText);
   page.style.setProperty('--system-bars', systemBars(phone.display));
 }
 

@@ -6,7 +6,7 @@ const statusBarHeight = 32;
 const navigationBarHeight = 48;
 
 /** Turned sideways, the navigation bar lies along the right edge. */
-export function displayOf({ size, landscape }: PhoneState): Display {
+export function displayOf({ size, landscape, largeText }: PhoneState): Display {
   const width = landscape ? size.height : size.width;
   const height = landscape ? size.width : size.height;
   return {
@@ -18,6 +18,7 @@ export function displayOf({ size, landscape }: PhoneState): Display {
       width: width - (landscape ? navigationBarHeight : 0),
       height: height - statusBarHeight - (landscape ? 0 : navigationBarHeight),
     },
+    fontScale: largeText ? 2 : 1,
   };
 }
 

@@ -18,6 +18,8 @@ export interface Notification {
 export interface PhoneState extends PermissionStatus {
   /** In dp, held upright. */
   size: { width: number; height: number };
+  /** The system font scale is 200%. */
+  largeText: boolean;
   /** An older phone, where Home, Recents and the shade get past the shield. */
   swipesEscape: boolean;
   /** The player heeds neither the pause key nor the loss of audio focus. */
@@ -77,6 +79,7 @@ export const freshState = (): PhoneState => ({
   screenReaderOn: false,
 
   size: screenSizes.usual,
+  largeText: false,
   swipesEscape: false,
   ignoresPause: false,
   blocksLaunches: false,

@@ -29,6 +29,7 @@ const announced = new Set<string>([
     'overlay',
     'accessibility',
     'screenReaderOn',
+    'largeText',
     'call',
     'inVideoCall',
     'alarmSounding',

@@ -1,5 +1,6 @@
+import { screenSizes } from '../../dev/model/screenSizes';
 import { ghostPositions, ghostSizes } from '../../src/rules/settings';
-import { createLockedPhone } from './testPhone';
+import { createLockedPhone, TestPhone } from './testPhone';
 
 function getOverlapArea(a, b) {
   const width = Math.min(a.left + a.width, b.left + b.width) - Math.max(a.left, b.left);
@@ -49,4 +50,40 @@ it('moves the ghost to the middle of its side with placeReachable', () => {
   const reachable = createLockedPhone({ placeReachable: true }, { settings: { position: 'tl' } });
   const middleLeft = createLockedPhone({}, { settings: { position: 'ml' } });
   expect(reachable.getItemCenter('ghost')).toEqual(middleLeft.getItemCenter('ghost'));
+});
+
+it('keeps a note clear of the timer badge on a small display with large text', () => {
+  const state = { size: screenSizes.small, largeText: true };
+  const phone = createLockedPhone({ timerMinutes: 2 }, { settings: { position: 'tr' }, state });
+  phone.calls.ring();
+  const noteRect = phone.findSceneItem('note').rect;
+  expect(getOverlapArea(noteRect, phone.findSceneItem('badge').rect)).toBe(0);
+});
+
+it('scales text with the system font scale, up to 1.5×', () => {
+  const phone = new TestPhone();
+  phone.placeOverlay();
+  const defaultSize = phone.findSceneItem('note').size;
+  phone.set({ largeText: true });
+  expect(phone.findSceneItem('note').size).toBe(1.5 * defaultSize);
+});
+
+it.each(layouts)(
+  'fits the quota message and its button on a small display: $position, size $size, $orientation',
+  ({ position, size, orientation }) => {
+    const phone = new TestPhone({ state: { size: screenSizes.small, largeText: true } });
+    const free = { ...phone.plan.free, position, size };
+    phone.updatePlan({ premiumUntil: null, free, cap: { perDay: 0, extra: {} } });
+    if (orientation === 'landscape') phone.rotate();
+    phone.placeAndLock();
+    expect(phone.sceneItemIds).toEqual(['ghost', 'remove', 'note', 'seeOptions']);
+  },
+);
+
+it.each([
+  ['ml', '»'],
+  ['mr', '«'],
+])('marks the direction of the slide track at %s with %s', (position, expectedArrow) => {
+  const phone = createLockedPhone({}, { settings: { position, unlockGesture: 'slide' } });
+  expect(phone.findSceneItem('trackArrow').text).toBe(expectedArrow);
 });

@@ -34,8 +34,8 @@ export function PhoneControls() {
       />
       <Switch
         label="200% text"
-        on={extras.largeText}
-        onChange={(largeText) => desk.set({ largeText })}
+        on={state.largeText}
+        onChange={(largeText) => phone.set({ largeText })}
       />
       <Select
         label="Screen"

@@ -44,13 +44,13 @@ export function startingState({
     phone: {
       zone,
       size: screenSizes[size],
+      largeText,
       ...(permissions && { ...bothPermissions, notificationPermission: 'granted' }),
       ...phone,
     },
     extras: {
       clockHeld: true,
       language,
-      largeText,
       errands: fresh ? [] : [sampleFamily ? 'loadSampleFamily' : 'skipOnboarding'],
       ...(premium && {
         subscription: { status: 'active', period: 'monthly', purchasedAt: wallMs },

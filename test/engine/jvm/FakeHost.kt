@@ -16,7 +16,7 @@ class FakeHost :
     var wakeAt: Long? = null
     val files = HashMap<StoredFile, String>()
     var diskFull = false
-    var display = Display(412.0, 892.0, Rect(0.0, 32.0, 412.0, 812.0))
+    var display = Display(412.0, 892.0, Rect(0.0, 32.0, 412.0, 812.0), fontScale = 1.0)
     var conditions = Conditions(true, true, true, false, false, false, false, false, false)
     var shown: OverlayWindow? = null
     var scene = emptyList<SceneItem>()

@@ -81,7 +81,7 @@ class RandomUseTest {
 
     private fun Random.changePhone(host: FakeHost) {
         val (width, height) = listOf(320.0 to 568.0, 568.0 to 320.0, 412.0 to 892.0, 1280.0 to 800.0).random(this)
-        host.display = Display(width, height, Rect(0.0, 24.0, width, height - 72))
+        host.display = Display(width, height, Rect(0.0, 24.0, width, height - 72), fontScale = 1.0)
         host.conditions =
             Conditions(!oneIn(30), !oneIn(30), !oneIn(8), oneIn(8), oneIn(8), oneIn(20), oneIn(10), oneIn(10), oneIn(5))
         host.engine.handle(Input.PhoneChanged)
