@@ -1,20 +1,9 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
+
+import { findChromium } from './scripts/findChromium';
 
 const port = process.env.PORT ?? '8091';
 const baseURL = `http://localhost:${port}`;
-
-function findChromium() {
-  const chosen = process.env.CHROMIUM;
-  const names = chosen ? [chosen] : ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
-  const found = names.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
-  if (found) return found;
-  console.error(
-    `Chromium was not found ${chosen ? `at CHROMIUM (${chosen})` : 'on PATH'}. ` +
-      'The browser tests need it: install it, or set CHROMIUM to the path of Chromium or Chrome.',
-  );
-  process.exit(1);
-}
 
 export default defineConfig({
   testDir: 'test/browser',
