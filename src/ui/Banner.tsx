@@ -6,6 +6,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { tones, type Tone } from './theme';
 import { Touchable } from './Touchable';
+import { useCompactLayout } from './useCompactLayout';
 import type { PressHandler } from './usePress';
 
 interface Props {
@@ -19,10 +20,11 @@ interface Props {
 
 export function Banner({ icon, title, message, tone = 'attention', onPress }: Props) {
   const { ink } = tones[tone];
+  const { isNarrow } = useCompactLayout();
   const card = (
     <Card tone={tone} style={styles.banner}>
-      <Icon icon={icon} colour={ink} size={24} />
-      <View style={styles.words}>
+      {!isNarrow && <Icon icon={icon} colour={ink} size={24} />}
+      <View style={styles.text}>
         <Text variant="label" colour={ink}>
           {title}
         </Text>
@@ -45,5 +47,5 @@ export function Banner({ icon, title, message, tone = 'attention', onPress }: Pr
 
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', alignItems: 'center' },
-  words: { flex: 1 },
+  text: { flex: 1 },
 });

@@ -1,9 +1,11 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { usePalette } from './theme';
+import { palettes } from './palette';
 
-/** Decoration: a moment's emoji on a round plate. Without a size it fills its parent. */
+// Dark emoji such as 📞 need a light background in both colour schemes.
+const palette = palettes.day;
+
+/** A decorative emoji on a circular background. Without `size`, it fills its parent. */
 export function EmojiPlate({ emoji, size }: { emoji: string; size?: number }) {
-  const palette = usePalette();
   return (
     <View
       aria-hidden

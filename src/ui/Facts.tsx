@@ -26,7 +26,13 @@ export function Fact({ label, children }: { label: string; children: string | Re
 }
 
 const styles = StyleSheet.create({
-  fact: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
+  fact: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 12,
+  },
   label: { flexGrow: 1, maxWidth: '100%' },
-  value: { maxWidth: '100%' },
+  value: { maxWidth: '100%', textAlign: 'right' },
 });

@@ -10,6 +10,7 @@ import { SwitchTrack } from './SwitchTrack';
 import { Text } from './Text';
 import { usePalette } from './theme';
 import { Touchable } from './Touchable';
+import { useCompactLayout } from './useCompactLayout';
 import type { PressHandler } from './usePress';
 
 interface Content {
@@ -24,15 +25,16 @@ interface Content {
 
 function RowContent({ label, detail, icon, leading, premium }: Content) {
   const palette = usePalette();
+  const { isNarrow } = useCompactLayout();
   return (
     <>
-      {icon && (
-        <View style={[styles.disc, { backgroundColor: palette.actionSoft }]}>
+      {icon && !isNarrow && (
+        <View style={[styles.iconCircle, { backgroundColor: palette.actionSoft }]}>
           <Icon icon={icon} colour="action" size={20} />
         </View>
       )}
       {leading}
-      <View style={styles.words}>
+      <View style={styles.text}>
         <View style={styles.label}>
           <Text variant="label" style={styles.shrink}>
             {label}
@@ -64,7 +66,8 @@ export function Row({ onPress, trailing, ...content }: RowProps) {
       {trailing ?? <Icon icon={ChevronRight} colour="inkSoft" />}
     </Touchable>
   ) : (
-    <View style={styles.row}>
+    // Without a trailing control, TalkBack reads the label and detail as one element.
+    <View accessible={!trailing} style={styles.row}>
       <RowContent {...content} />
       {trailing}
     </View>
@@ -110,7 +113,8 @@ export function CheckRow({ role, checked, onPress, ...content }: CheckRowProps) 
       <RowContent {...content} />
       <View
         style={[
-          styles.tick,
+          styles.indicator,
+          { borderRadius: role === 'radio' ? 13 : 7 },
           checked
             ? { backgroundColor: palette.action, borderColor: palette.action }
             : { borderColor: palette.inkSoft },
@@ -126,9 +130,9 @@ const centred = { alignItems: 'center', justifyContent: 'center' } as const;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 60, paddingVertical: 10 },
-  disc: { ...centred, width: 40, height: 40, borderRadius: 20 },
-  words: { flex: 1 },
+  iconCircle: { ...centred, width: 40, height: 40, borderRadius: 20 },
+  text: { flex: 1 },
   label: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   shrink: { flexShrink: 1, maxWidth: '100%' },
-  tick: { ...centred, width: 26, height: 26, borderRadius: 13, borderWidth: 2 },
+  indicator: { ...centred, width: 26, height: 26, borderWidth: 2 },
 });

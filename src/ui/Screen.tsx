@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -15,6 +15,7 @@ import { IconButton } from './IconButton';
 import { useAppNavigation } from './routes';
 import { Text } from './Text';
 import { column, sizes, usePalette, useScheme } from './theme';
+import { useCompactLayout } from './useCompactLayout';
 
 interface Body {
   /** The screen's main action. It stays within a thumb's reach while the rest scrolls. */
@@ -35,18 +36,21 @@ interface TabPage extends Page {
   subtitle?: string;
 }
 
-/** Window height in dp at font scale 1. Below it, the footer scrolls with the content. */
-const MIN_HEIGHT_FOR_FIXED_FOOTER = 480;
+/** A footer taller than this fraction of the window scrolls with the content. */
+const MAX_FIXED_FOOTER_RATIO = 0.45;
 
-/** One of the four tabs. It opens with a scene, like a page of a picture book. */
+/** Layout for a bottom tab. A short window omits the header illustration. */
 export function TabScreen({ tab, title, subtitle, trailing, children, ...body }: TabPage) {
   const scheme = useScheme();
+  const { isShort } = useCompactLayout();
   return (
     <BareScreen {...body} aboveTabBar>
-      <View style={styles.scene}>
-        <Art picture={headerPictures[tab][scheme]} />
-      </View>
-      <View style={styles.titleRow}>
+      {!isShort && (
+        <View style={styles.illustration}>
+          <Art picture={headerPictures[tab][scheme]} />
+        </View>
+      )}
+      <View style={[styles.titleRow, isShort && { marginTop: 8 }]}>
         <View style={styles.fill}>
           <Text variant="title">{title}</Text>
           {subtitle ? <Text colour="inkSoft">{subtitle}</Text> : null}
@@ -81,18 +85,34 @@ export function StackScreen({ title, trailing, ...body }: Page) {
 interface BarePage extends Body {
   header?: ReactNode;
   aboveTabBar?: boolean;
+  /** The content scrolls to the top whenever this value changes. */
+  scrollResetKey?: number;
 }
 
 /** Base layout: safe-area insets, keyboard avoidance, scrolling, and an optional header and footer. */
-export function BareScreen({ header, footer, scrolls = true, aboveTabBar, children }: BarePage) {
+export function BareScreen(props: BarePage) {
+  const { header, footer, scrolls = true, aboveTabBar, scrollResetKey, children } = props;
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const { height, fontScale } = useWindowDimensions();
+  const { height: windowHeight } = useWindowDimensions();
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const scrollView = useRef<ScrollView>(null);
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollResetKey]);
+
   const contentOverflows = !scrolls || contentHeight - sizes.margin > viewportHeight;
-  const footerScrolls = scrolls && height / fontScale < MIN_HEIGHT_FOR_FIXED_FOOTER;
-  const actions = footer && <View style={styles.footer}>{footer}</View>;
+  const footerScrolls = scrolls && footerHeight > windowHeight * MAX_FIXED_FOOTER_RATIO;
+  const actions = footer && (
+    <View
+      style={styles.footer}
+      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+    >
+      {footer}
+    </View>
+  );
   const safeArea = {
     paddingTop: insets.top,
     paddingBottom: aboveTabBar ? 0 : insets.bottom,
@@ -110,6 +130,7 @@ export function BareScreen({ header, footer, scrolls = true, aboveTabBar, childr
         {header && <View style={styles.header}>{header}</View>}
         {scrolls ? (
           <ScrollView
+            ref={scrollView}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.grow}
             onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
@@ -140,7 +161,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   header: { ...column, flexDirection: 'row', alignItems: 'center', gap: 4, padding: 8 },
-  scene: { marginTop: 4, borderRadius: sizes.radius, overflow: 'hidden' },
+  illustration: { marginTop: 4, borderRadius: sizes.radius, overflow: 'hidden' },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   content: { ...column, flexGrow: 1, padding: sizes.margin, paddingTop: 4, gap: sizes.gap },
   list: { flex: 1, paddingBottom: 0 },

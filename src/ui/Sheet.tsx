@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -25,8 +25,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Touches are ignored for this long after opening, so a double press cannot activate a button. */
-const INPUT_DELAY_MS = 350;
+const SLIDE_DURATION_MS = 180;
 
 /** A short question over the screen. It is open for as long as it is rendered. */
 export function Sheet(props: Props) {
@@ -44,34 +43,39 @@ function Panel({ title, onClose, children }: Props) {
   const insets = useSafeAreaInsets();
   const offsetY = useSharedValue(48);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
-  const [interactive, setInteractive] = useState(false);
   const titleRef = useRef<View>(null);
   useBack(onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
-    offsetY.set(withTiming(0, { duration: 180 }));
-    const timer = setTimeout(() => setInteractive(true), INPUT_DELAY_MS);
-    return () => clearTimeout(timer);
+    offsetY.set(withTiming(0, { duration: SLIDE_DURATION_MS }));
   }, [offsetY]);
 
   // SheetHost hides the previously focused control. A new `title` means new content in the same sheet.
   useEffect(() => {
-    if (interactive && titleRef.current) device.setAccessibilityFocus(titleRef.current);
-  }, [device, interactive, title]);
+    const timer = setTimeout(() => {
+      if (titleRef.current) device.setAccessibilityFocus(titleRef.current);
+    }, SLIDE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [device, title]);
 
   const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.scrim, !interactive && styles.inert, safeArea]}
-    >
+    <KeyboardAvoidingView behavior="padding" style={[styles.scrim, safeArea]}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <Animated.View
         role="dialog"
         aria-modal
         aria-label={title}
-        style={[styles.panel, { backgroundColor: palette.ground }, slideStyle]}
+        style={[
+          styles.panel,
+          {
+            backgroundColor: palette.ground,
+            borderColor: palette.line,
+            paddingBottom: insets.bottom,
+          },
+          slideStyle,
+        ]}
       >
         <View style={styles.header}>
           <View ref={titleRef} accessible style={styles.title}>
@@ -80,8 +84,9 @@ function Panel({ title, onClose, children }: Props) {
           <IconButton label={t`Close`} icon={X} colour="inkSoft" onPress={onClose} />
         </View>
         <ScrollView
+          persistentScrollbar
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + sizes.margin }]}
+          contentContainerStyle={styles.body}
         >
           {children}
         </ScrollView>
@@ -96,13 +101,13 @@ const styles = StyleSheet.create({
     inset: 0,
     overflow: 'hidden',
     justifyContent: 'flex-end',
-    backgroundColor: '#0E0A22A6',
+    backgroundColor: '#070514B3',
   },
-  inert: { pointerEvents: 'box-only' },
   panel: {
     ...column,
     flexShrink: 1,
     marginTop: sizes.margin,
+    borderTopWidth: 1,
     borderTopLeftRadius: 32,
     borderTopRightRadius: 32,
   },
@@ -114,5 +119,5 @@ const styles = StyleSheet.create({
     paddingRight: 8,
   },
   title: { flex: 1 },
-  body: { paddingHorizontal: sizes.margin, paddingTop: 4, gap: 12 },
+  body: { padding: sizes.margin, paddingTop: 4, gap: 12 },
 });

@@ -8,20 +8,27 @@ import { BareScreen } from './Screen';
 import { Steps } from './Steps';
 import type { PressHandler } from './usePress';
 
+export const INTRO_STEP_COUNT = 3;
+const PERMISSION_STEP_COUNT = 3;
+
+/** The Onboarding and Setup routes share one progress indicator. */
+const ONBOARDING_STEP_COUNT = INTRO_STEP_COUNT + PERMISSION_STEP_COUNT;
+
 interface Props {
+  /** From 1 to ONBOARDING_STEP_COUNT. */
   step: number;
-  total: number;
   onBack?: () => void;
   onSkip: PressHandler;
   footer: ReactNode;
   children: ReactNode;
 }
 
-/** One page of a short sequence that the parent may skip. */
-export function StepScreen({ step, total, onBack, onSkip, footer, children }: Props) {
+/** Layout for one onboarding step, with a progress indicator and a Skip button. */
+export function StepScreen({ step, onBack, onSkip, footer, children }: Props) {
   const { t } = useLingui();
   return (
     <BareScreen
+      scrollResetKey={step}
       header={
         <>
           {onBack && <IconButton label={t`Back`} icon={ArrowLeft} onPress={onBack} />}
@@ -31,7 +38,7 @@ export function StepScreen({ step, total, onBack, onSkip, footer, children }: Pr
       }
       footer={
         <>
-          <Steps step={step} total={total} />
+          <Steps step={step} total={ONBOARDING_STEP_COUNT} />
           {footer}
         </>
       }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScaleToFit } from './ScaleToFit';
 import { Text } from './Text';
 
 interface Props {
@@ -10,14 +11,14 @@ interface Props {
 }
 
 /** In dp at font scale 1. */
-const MAX_TEXT_WIDTH = 330;
+const MAX_TEXT_WIDTH = 380;
 
 /** A centred illustration above a title and message, which form a live region. */
 export function StoryPage({ picture, title, message, children }: Props) {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.page}>
-      <View style={styles.picture}>{picture}</View>
+      <ScaleToFit>{picture}</ScaleToFit>
       <View aria-live="polite" style={[styles.text, { maxWidth: MAX_TEXT_WIDTH * fontScale }]}>
         <Text variant="title" centred>
           {title}
@@ -33,6 +34,5 @@ export function StoryPage({ picture, title, message, children }: Props) {
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, justifyContent: 'center', gap: 20 },
-  picture: { width: '100%', maxWidth: 400, alignSelf: 'center', alignItems: 'center' },
   text: { width: '100%', alignSelf: 'center', gap: 8 },
 });

@@ -1,4 +1,4 @@
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, useWindowDimensions, type TextProps } from 'react-native';
 import { fonts, usePalette, type Colour } from './theme';
 
 const variants = StyleSheet.create({
@@ -11,21 +11,48 @@ const variants = StyleSheet.create({
   caption: { fontFamily: fonts.text, fontSize: 14, lineHeight: 19 },
 });
 
+type Variant = keyof typeof variants;
+
+/** Android 13 and older scale fonts linearly, so at 200% one word of a title would exceed the line. */
+const maxFontScales: Partial<Record<Variant, number>> = {
+  title: 1.4,
+  figure: 1.4,
+  heading: 1.7,
+  large: 1.7,
+};
+
+/** In dp. Narrower windows use `compactTitle`. */
+const MIN_WIDTH_FOR_FULL_TITLE = 360;
+const compactTitle = { fontSize: 26, lineHeight: 32 };
+
 interface Props extends TextProps {
   /** Screen readers announce `title` and `heading` as headings; `figure` and `large` are not. */
-  variant?: keyof typeof variants;
+  variant?: Variant;
   colour?: Colour;
   centred?: boolean;
 }
 
 export function Text({ variant = 'body', colour, centred = false, style, ...rest }: Props) {
   const palette = usePalette();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompactTitle = variant === 'title' && width < MIN_WIDTH_FOR_FULL_TITLE;
+  const maxFontScale = maxFontScales[variant];
+  const isScaleCapped = maxFontScale !== undefined && fontScale > maxFontScale;
   const color = palette[colour ?? (variant === 'caption' ? 'inkSoft' : 'ink')];
   return (
     <NativeText
       role={variant === 'title' || variant === 'heading' ? 'heading' : undefined}
       android_hyphenationFrequency="normal"
-      style={[variants[variant], { color }, centred && { textAlign: 'center' }, style]}
+      maxFontSizeMultiplier={maxFontScale}
+      style={[
+        variants[variant],
+        isCompactTitle && compactTitle,
+        // On Android, maxFontSizeMultiplier does not cap lineHeight, so use the font's own.
+        isScaleCapped && { lineHeight: undefined },
+        { color },
+        centred && { textAlign: 'center' },
+        style,
+      ]}
       {...rest}
     />
   );

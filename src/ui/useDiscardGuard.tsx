@@ -12,11 +12,11 @@ export function useDiscardGuard(unsaved: boolean) {
   const { t } = useLingui();
   const navigation = useAppNavigation();
   const leaving = useRef(false);
-  const [held, setHeld] = useState<NavigationAction | null>(null);
+  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(unsaved, ({ data }) => {
     if (leaving.current) navigation.dispatch(data.action);
-    else setHeld(data.action);
+    else setPendingAction(data.action);
   });
 
   const leave = () => {
@@ -24,18 +24,18 @@ export function useDiscardGuard(unsaved: boolean) {
     navigation.goBack();
   };
 
-  const question = held && (
+  const question = pendingAction && (
     <ConfirmSheet
-      title={t`Discard what you typed?`}
-      message={t`Your changes have not been saved.`}
+      title={t`Discard your changes?`}
+      message={t`They have not been saved.`}
       confirmLabel={t`Discard`}
       cancelLabel={t`Keep editing`}
       danger
       onConfirm={() => {
-        setHeld(null);
-        navigation.dispatch(held);
+        setPendingAction(null);
+        navigation.dispatch(pendingAction);
       }}
-      onClose={() => setHeld(null)}
+      onClose={() => setPendingAction(null)}
     />
   );
 

@@ -82,6 +82,16 @@ test('a sheet hides the screen behind it from screen readers, and Back closes it
   expect(device.pressBack()).toBe(false);
 });
 
+test('opening a sheet moves the accessibility focus once', async () => {
+  const { device } = await openHome();
+  const setAccessibilityFocus = jest.spyOn(device, 'setAccessibilityFocus');
+
+  await press(/Switch child/);
+  await runAndFlush();
+
+  expect(setAccessibilityFocus).toHaveBeenCalledTimes(1);
+});
+
 test('Advanced Protection is named before the parent is sent to a switch that it blocks', async () => {
   const ports = newPhone();
   ports.permissions.status = {

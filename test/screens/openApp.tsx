@@ -33,7 +33,7 @@ export function newPhone() {
   return { ...ports, app: createApp(ports) };
 }
 
-/** Runs `action`, then advances the fake timers past a sheet's input delay. */
+/** Runs `action`, then advances the fake timers until the app has finished rendering. */
 export const runAndFlush = (action: () => unknown = () => {}) =>
   act(async () => {
     action();

@@ -1,15 +1,18 @@
 import { useLingui } from '@lingui/react/macro';
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import MoonStar from 'lucide-react-native/icons/moon-star';
 import { Duration } from 'luxon';
 import { StyleSheet, View } from 'react-native';
 import { useQuery } from '../../data/react';
-import { Ghost } from '../../ui/art/Ghost';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { useLockStatus } from '../../ui/handOver';
+import { Icon } from '../../ui/Icon';
 import { usePorts } from '../../ui/ports';
 import { Text } from '../../ui/Text';
 
-/** What the ghost is doing, whenever it is out. */
+/** Shows the overlay state. It uses an icon, as a ghost illustration would be mistaken for the overlay. */
 export function GhostStatus() {
   const { t } = useLingui();
   const { touchLock } = usePorts();
@@ -18,27 +21,25 @@ export function GhostStatus() {
   if (state === 'hidden' || practice) return null;
 
   const time = Duration.fromObject({ seconds: secondsLeft ?? 0 }).toFormat('m:ss');
-  const { pose, title, detail } = (
-    {
-      placed: {
-        pose: 'unlocked',
-        title: t`The ghost is placed`,
-        detail: t`Start a video, then double-tap the ghost.`,
-      },
-      locked: {
-        pose: sleepy ? 'sleepy' : 'locked',
-        title: t`Locked`,
-        detail: secondsLeft === null ? t`The ghost is catching every tap.` : t`${time} left`,
-      },
-      ending: { pose: 'sleepy', title: t`Time is up`, detail: t`Ending gently.` },
-    } as const
-  )[state];
+  const { icon, title, detail } = {
+    placed: {
+      icon: LockOpen,
+      title: t`The ghost is placed`,
+      detail: t`Start a video, then double-tap the ghost.`,
+    },
+    locked: {
+      icon: sleepy ? MoonStar : Lock,
+      title: t`Locked`,
+      detail: secondsLeft === null ? t`The ghost is catching every tap.` : t`${time} left`,
+    },
+    ending: { icon: MoonStar, title: t`Time is up`, detail: t`Ending gently.` },
+  }[state];
 
   return (
     <Card tone="action" style={styles.card}>
       <View style={styles.row}>
-        <Ghost pose={pose} size={72} />
-        <View style={styles.words}>
+        <Icon icon={icon} colour="action" size={32} />
+        <View style={styles.text}>
           <Text variant="large">{title}</Text>
           {moment && <Text variant="label">{`${moment.emoji} ${moment.name}`}</Text>}
           <Text variant="caption">{detail}</Text>
@@ -58,5 +59,5 @@ export function GhostStatus() {
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 8 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 4 },
-  words: { flex: 1 },
+  text: { flex: 1 },
 });

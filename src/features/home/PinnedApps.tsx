@@ -13,8 +13,9 @@ import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { sizes } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useCompactLayout } from '../../ui/useCompactLayout';
 
-/** In dp, with its share of the margins, at the ordinary text size. */
+/** In dp at font scale 1, including margins. */
 const CELL_WIDTH = 96;
 
 export function PinnedApps({ apps }: { apps: InstalledApp[] }) {
@@ -22,17 +23,21 @@ export function PinnedApps({ apps }: { apps: InstalledApp[] }) {
   const navigation = useAppNavigation();
   const start = useStartHandOver();
   const { width, fontScale } = useWindowDimensions();
-  const columns = Math.max(2, Math.floor(Math.min(width, sizes.column) / (CELL_WIDTH * fontScale)));
-  const choose = () => navigation.navigate('PinApps');
+  const { isNarrow } = useCompactLayout();
+  const columnCount = Math.max(
+    2,
+    Math.floor(Math.min(width, sizes.column) / (CELL_WIDTH * fontScale)),
+  );
+  const openAppPicker = () => navigation.navigate('PinApps');
 
   if (apps.length === 0) {
     return (
       <Card rows>
         <Row
-          leading={<Ghost pose="searching" size={64} />}
+          leading={!isNarrow && <Ghost pose="searching" size={64} />}
           label={t`Pin your child's apps`}
           detail={t`One tap then opens the app with the ghost ready.`}
-          onPress={choose}
+          onPress={openAppPicker}
         />
       </Card>
     );
@@ -42,7 +47,12 @@ export function PinnedApps({ apps }: { apps: InstalledApp[] }) {
     <Section
       title={t`Pinned apps`}
       trailing={
-        <IconButton label={t`Change pinned apps`} icon={Pencil} colour="action" onPress={choose} />
+        <IconButton
+          label={t`Change pinned apps`}
+          icon={Pencil}
+          colour="action"
+          onPress={openAppPicker}
+        />
       }
     >
       <View style={styles.grid}>
@@ -51,7 +61,7 @@ export function PinnedApps({ apps }: { apps: InstalledApp[] }) {
             key={packageName}
             label={t`Open ${label} with the ghost`}
             onPress={() => start({ targetPackage: packageName })}
-            style={[styles.cell, { width: `${100 / columns}%` }]}
+            style={[styles.cell, { width: `${100 / columnCount}%` }]}
           >
             <AppIcon packageName={packageName} label={label} size={60} />
             <Text variant="caption" colour="ink" centred numberOfLines={2} style={styles.name}>

@@ -38,30 +38,32 @@ export function OnboardingScreen() {
   const [index, setIndex] = useState(0);
   const { picture, title, message } = pages[index] ?? pages[0];
 
-  const back = () => setIndex(Math.max(0, index - 1));
-  const next = () =>
+  const goBack = () => setIndex(Math.max(0, index - 1));
+  const goForward = () =>
     index + 1 < pages.length ? setIndex(index + 1) : navigation.navigate('Setup');
-  useBack(back, useIsFocused() && index > 0);
+  useBack(goBack, useIsFocused() && index > 0);
 
-  async function skip() {
+  async function skipOnboarding() {
     navigation.reset({ routes: [{ name: 'Tabs' }] });
     await commands.changeSetup({ onboardingDone: true });
   }
 
-  const swipe = (direction: number, turn: () => void) =>
-    Gesture.Fling().direction(direction).runOnJS(true).onStart(turn);
+  const createFling = (direction: number, onFling: () => void) =>
+    Gesture.Fling().direction(direction).runOnJS(true).onStart(onFling);
 
   return (
     <StepScreen
       step={index + 1}
-      total={pages.length}
-      onBack={index > 0 ? back : undefined}
-      onSkip={skip}
-      footer={<Button label={t`Next`} onPress={next} />}
+      onBack={index > 0 ? goBack : undefined}
+      onSkip={skipOnboarding}
+      footer={<Button label={t`Next`} onPress={goForward} />}
     >
       <GestureDetector
         touchAction="pan-y"
-        gesture={Gesture.Race(swipe(Directions.LEFT, next), swipe(Directions.RIGHT, back))}
+        gesture={Gesture.Race(
+          createFling(Directions.LEFT, goForward),
+          createFling(Directions.RIGHT, goBack),
+        )}
       >
         <View collapsable={false} style={{ flexGrow: 1 }}>
           <StoryPage picture={<Art picture={picture} />} title={t(title)} message={t(message)} />

@@ -8,7 +8,7 @@ import { useAppNavigation } from '../../ui/routes';
 import { StackScreen } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
 import { ErrorState, LoadingState } from '../../ui/States';
-import { StepScreen } from '../../ui/StepScreen';
+import { INTRO_STEP_COUNT, StepScreen } from '../../ui/StepScreen';
 import { StoryPage } from '../../ui/StoryPage';
 import { useBack } from '../../ui/useBack';
 import { usePermissions, type AllPermissions } from '../../ui/usePermissions';
@@ -36,35 +36,34 @@ function SetupSteps({ status, refresh }: { status: AllPermissions; refresh: () =
   const navigation = useAppNavigation();
   const { asks, sheet } = useAsks(status, refresh);
   const [index, setIndex] = useState(0);
-  const [helping, setHelping] = useState(false);
+  const [helpVisible, setHelpVisible] = useState(false);
   const [overlay, accessibility, notifications] = asks;
   const ask = asks[index] ?? overlay;
 
-  async function finish() {
-    // Practice is a real lock, so without the permissions Home and its banner come next.
+  async function finishSetup() {
+    // Practice requires both lock permissions. Without them, Home shows the setup banner.
     navigation.reset({
       routes: [{ name: 'Tabs' }, ...(mayLock(status) ? [{ name: 'Practice' } as const] : [])],
     });
     await commands.changeSetup({ onboardingDone: true });
   }
 
-  const back = () => (index > 0 ? setIndex(index - 1) : navigation.goBack());
-  const next = ask === notifications ? finish : () => setIndex(index + 1);
-  useBack(back);
+  const goBack = () => (index > 0 ? setIndex(index - 1) : navigation.goBack());
+  const goForward = ask === notifications ? finishSetup : () => setIndex(index + 1);
+  useBack(goBack);
 
   return (
     <StepScreen
-      step={index + 1}
-      total={asks.length}
-      onBack={back}
-      onSkip={finish}
+      step={INTRO_STEP_COUNT + index + 1}
+      onBack={goBack}
+      onSkip={finishSetup}
       footer={
         ask.granted ? (
-          <Button label={t`Next`} onPress={next} />
+          <Button label={t`Next`} onPress={goForward} />
         ) : (
           <>
             <Button {...ask.button} />
-            <Button label={t`Not now`} kind="quiet" onPress={next} />
+            <Button label={t`Not now`} kind="quiet" onPress={goForward} />
           </>
         )
       }
@@ -81,13 +80,13 @@ function SetupSteps({ status, refresh }: { status: AllPermissions; refresh: () =
             label={t`If you get stuck`}
             kind="quiet"
             icon={CircleHelp}
-            onPress={() => setHelping(true)}
+            onPress={() => setHelpVisible(true)}
           />
         )}
       </StoryPage>
       {sheet}
-      {helping && (
-        <Sheet title={t`If you get stuck`} onClose={() => setHelping(false)}>
+      {helpVisible && (
+        <Sheet title={t`If you get stuck`} onClose={() => setHelpVisible(false)}>
           <Help status={status} />
         </Sheet>
       )}

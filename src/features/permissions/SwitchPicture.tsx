@@ -32,7 +32,7 @@ export function SwitchPicture({ icon, on, ghostSize }: Props) {
 }
 
 const styles = StyleSheet.create({
-  picture: { alignItems: 'center' },
+  picture: { alignItems: 'center', paddingBottom: 8 },
   // Rotated so that it is not mistaken for an interactive control.
   card: {
     flexDirection: 'row',

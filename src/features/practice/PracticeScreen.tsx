@@ -74,18 +74,16 @@ export function PracticeScreen() {
   return (
     <StackScreen
       title={t`Practice`}
-      footer={
-        placed || locked ? (
-          <Text variant="caption" centred>
-            {t`A practice lock lets go by itself after a minute, and uses no hand-over.`}
-          </Text>
-        ) : (
-          <Button label={t`Place the ghost`} onPress={place} />
-        )
-      }
+      footer={!placed && !locked && <Button label={t`Place the ghost`} onPress={place} />}
     >
       <PretendVideo paused={paused} onPress={() => setPaused(!paused)} />
       <Prompt stage={getStage()} tapCount={tally.absorbed} />
+      {/* Scrolling is blocked while locked, so the unlock instructions get the space. */}
+      {!locked && (
+        <Text variant="caption" centred>
+          {t`A practice lock lets go by itself after a minute, and uses no hand-over.`}
+        </Text>
+      )}
     </StackScreen>
   );
 }
