@@ -2,47 +2,36 @@ import { useLingui } from '@lingui/react/macro';
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { stickerImages } from '../../../assets/stickers';
 import { usePorts } from '../../ui/ports';
-import { Text } from '../../ui/Text';
 import { sizes, usePalette } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { stickerNames } from './stickerNames';
 
-const GUTTER = 8;
-
-/** In dp at the usual text size: room for the longest word of a name. */
-const NARROWEST_CELL = 92;
-
-/** Each divides the pack into full rows. */
-const columnChoices = [5, 3];
-
-const grounds = ['actionSoft', 'mint', 'apricot'] as const;
+const CELL_PADDING = 4;
 
 export function StickerGrid() {
   const { t } = useLingui();
   const { sharer } = usePorts();
-  const palette = usePalette();
-  const { width, fontScale } = useWindowDimensions();
-  const room = Math.min(width, sizes.column) - 2 * sizes.margin;
-  const columns = columnChoices.find((count) => room / count >= NARROWEST_CELL * fontScale) ?? 2;
+  const { actionSoft, mint, apricot } = usePalette();
+  // Both values divide the 30 stickers into full rows.
+  const columnCount = useWindowDimensions().width < sizes.column ? 3 : 5;
+  const tileColours = [actionSoft, mint, apricot];
   return (
     <View style={styles.grid}>
-      {Object.entries(stickerNames).map(([file, message], index) => {
+      {Object.entries(stickerNames).map(([fileName, message], index) => {
         const name = t(message);
-        const diagonal = Math.floor(index / columns) + (index % columns);
-        const ground = grounds[diagonal % grounds.length] ?? 'actionSoft';
+        const rowIndex = Math.floor(index / columnCount);
+        const columnIndex = index % columnCount;
+        const backgroundColor = tileColours[(rowIndex + columnIndex) % tileColours.length];
         return (
           <Touchable
-            key={file}
+            key={fileName}
             label={t`Share sticker: ${name}`}
-            onPress={() => sharer.shareSticker(file)}
-            style={[styles.cell, { width: `${Math.floor(100 / columns)}%` }]}
+            onPress={() => sharer.shareSticker(fileName)}
+            style={{ width: `${Math.floor(100 / columnCount)}%`, padding: CELL_PADDING }}
           >
-            <View aria-hidden style={[styles.tile, { backgroundColor: palette[ground] }]}>
-              <Image source={stickerImages[file]} resizeMode="contain" style={styles.sticker} />
+            <View aria-hidden style={[styles.tile, { backgroundColor }]}>
+              <Image source={stickerImages[fileName]} resizeMode="contain" style={styles.sticker} />
             </View>
-            <Text variant="caption" centred>
-              {name}
-            </Text>
           </Touchable>
         );
       })}
@@ -51,14 +40,7 @@ export function StickerGrid() {
 }
 
 const styles = StyleSheet.create({
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    rowGap: 12,
-    marginHorizontal: -GUTTER / 2,
-  },
-  cell: { paddingHorizontal: GUTTER / 2, gap: 4 },
-  tile: { aspectRatio: 1, padding: 6, borderRadius: sizes.radius },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', margin: -CELL_PADDING },
+  tile: { aspectRatio: 1, padding: 4, borderRadius: sizes.radius },
   sticker: { width: '100%', height: '100%' },
 });
