@@ -1,4 +1,4 @@
-import { babysitterCard } from '../../src/features/cards/babysitter/card';
+import { createBabysitterCard } from '../../src/features/cards/babysitter/card';
 import { emsOf } from '../../src/features/cards/layout/measure';
 import { milestoneCard } from '../../src/features/cards/milestoneCard';
 import { MARGIN, WIDTH } from '../../src/features/cards/page';
@@ -13,7 +13,7 @@ const dates = '28 December – 3 January 2027';
 
 const everyCard = (i18n, name) => [
   ...unlockGestures.map((unlockGesture) =>
-    babysitterCard(i18n, { unlockGesture, position: 'mr', name, onceMore: 'Once more' }),
+    createBabysitterCard(i18n, { unlockGesture, position: 'mr', name, onceMore: 'Once more' }),
   ),
   ...milestones.map((taps) => milestoneCard(i18n, taps, name)),
   weeklyCard(i18n, busyWeek, dates, name),
@@ -90,5 +90,12 @@ test('the weekly card leaves out noughts, and never claims that there was no scr
 
 test('a card in the carer’s language quotes the ghost in the phone’s', () => {
   const guide = { unlockGesture: 'double', position: 'tr', name: null, onceMore: 'Noch einmal' };
-  expect(babysitterCard(english, guide).spoken).toContain('If it says “Noch einmal”');
+  expect(createBabysitterCard(english, guide).spoken).toContain('If it says “Noch einmal”');
+});
+
+test('the "Once more" note precedes the double-tap fallback', () => {
+  const guide = { unlockGesture: 'hold', position: 'tr', name: null, onceMore: 'Once more' };
+  expect(createBabysitterCard(english, guide).spoken.join(' ')).toMatch(
+    /Press and hold it.*Do the same again.*If that fails, double-tap/,
+  );
 });

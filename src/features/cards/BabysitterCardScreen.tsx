@@ -4,7 +4,7 @@ import { useQuery } from '../../data/react';
 import { chooseLanguage, createI18n, languageNames, languages } from '../../locales/languages';
 import { sharedName } from '../../rules/children';
 import { Chips } from '../../ui/Chips';
-import { babysitterCard } from './babysitter/card';
+import { createBabysitterCard } from './babysitter/card';
 import { CardPage, PendingPage } from './CardPage';
 import { NameSwitch } from './NameSwitch';
 
@@ -27,7 +27,12 @@ export function BabysitterCardScreen() {
   return (
     <CardPage
       title={title}
-      card={babysitterCard(carersI18n, { unlockGesture, position, name, onceMore: t`Once more` })}
+      card={createBabysitterCard(carersI18n, {
+        unlockGesture,
+        position,
+        name,
+        onceMore: t`Once more`,
+      })}
       above={
         <>
           <Chips

@@ -83,12 +83,12 @@ function emergencyPanel(instruction: Instruction) {
   return levelled(drawn(height, panel), moved(padding, 0, content));
 }
 
-export function babysitterCard(i18n: I18n, guide: Guide) {
+export function createBabysitterCard(i18n: I18n, guide: Guide) {
   const words = guideWords(i18n, guide);
-  const aside = (subject: keyof typeof notePictures) => {
-    const instruction = words[subject];
+  const layOutNote = (noteKey: keyof typeof notePictures) => {
+    const instruction = words[noteKey];
     return instruction
-      ? stack(gap(12), note(notePictures[subject], 42, INNER, instruction))
+      ? stack(gap(12), note(notePictures[noteKey], 42, INNER, instruction))
       : gap(0);
   };
   const body = stack(
@@ -97,11 +97,12 @@ export function babysitterCard(i18n: I18n, guide: Guide) {
       moved(COLUMN + GUTTER, 0, step(2, unlockPicture(guide), words.unlock)),
     ),
     gap(2),
-    aside('fallback'),
-    aside('repeat'),
+    // "Do the same again" refers to step 2, so `repeat` must precede `fallback`.
+    layOutNote('repeat'),
+    layOutNote('fallback'),
     gap(12),
     emergencyPanel(words.emergency),
-    aside('relock'),
+    layOutNote('relock'),
   );
   return card('babysitter-card', guide.name, signed(stack(header(words), moved(MARGIN, 16, body))));
 }
