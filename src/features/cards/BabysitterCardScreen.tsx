@@ -1,19 +1,17 @@
 import { useLingui } from '@lingui/react/macro';
 import { useMemo, useState } from 'react';
 import { useQuery } from '../../data/react';
-import { chooseLanguage, createI18n, languageNames, languages } from '../../locales/languages';
+import { chooseLanguage, createI18n } from '../../locales/languages';
 import { sharedName } from '../../rules/children';
-import { Chips } from '../../ui/Chips';
 import { createBabysitterCard } from './babysitter/card';
+import { CardOptions } from './CardOptions';
 import { CardPage, PendingPage } from './CardPage';
-import { NameSwitch } from './NameSwitch';
-
-const choices = languages.map((value) => ({ value, label: languageNames[value] }));
+import { LanguageRow } from './LanguageRow';
 
 export function BabysitterCardScreen() {
   const { t, i18n } = useLingui();
   const [language, setLanguage] = useState(chooseLanguage([i18n.locale]).language);
-  const carersI18n = useMemo(() => createI18n(language), [language]);
+  const cardI18n = useMemo(() => createI18n(language), [language]);
   const settings = useQuery('settings');
   const children = useQuery('children');
   const title = t`Babysitter card`;
@@ -27,22 +25,18 @@ export function BabysitterCardScreen() {
   return (
     <CardPage
       title={title}
-      card={createBabysitterCard(carersI18n, {
+      card={createBabysitterCard(cardI18n, {
         unlockGesture,
         position,
         name,
         onceMore: t`Once more`,
       })}
       above={
-        <>
-          <Chips
-            label={t`The card’s language`}
-            choices={choices}
-            value={language}
-            onChange={setLanguage}
-          />
-          <NameSwitch child={child} shown={showFirstName} />
-        </>
+        <CardOptions
+          child={child}
+          showFirstName={showFirstName}
+          extraRow={<LanguageRow value={language} onChange={setLanguage} />}
+        />
       }
     />
   );

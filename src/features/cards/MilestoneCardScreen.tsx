@@ -2,9 +2,9 @@ import { useLingui } from '@lingui/react/macro';
 import { useQuery } from '../../data/react';
 import { sharedName } from '../../rules/children';
 import type { ScreenProps } from '../../ui/routes';
+import { CardOptions } from './CardOptions';
 import { CardPage, PendingPage } from './CardPage';
 import { milestoneCard } from './milestoneCard';
-import { NameSwitch } from './NameSwitch';
 
 export function MilestoneCardScreen({ route, navigation }: ScreenProps<'MilestoneCard'>) {
   const { t, i18n } = useLingui();
@@ -20,7 +20,7 @@ export function MilestoneCardScreen({ route, navigation }: ScreenProps<'Mileston
     <CardPage
       title={title}
       card={milestoneCard(i18n, route.params.taps, sharedName(child, showFirstName))}
-      below={<NameSwitch child={child} shown={showFirstName} />}
+      below={<CardOptions child={child} showFirstName={showFirstName} />}
       otherAction={{ label: t`Dismiss`, onPress: () => navigation.goBack() }}
     />
   );

@@ -9,8 +9,8 @@ import type { ScreenProps } from '../../ui/routes';
 import { StackScreen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/States';
 import { useFormat } from '../../ui/useFormat';
+import { CardOptions } from './CardOptions';
 import { CardPage, PendingPage } from './CardPage';
-import { NameSwitch } from './NameSwitch';
 import { weeklyCard } from './weeklyCard';
 
 export function WeeklyCardScreen({ route }: ScreenProps<'WeeklyCard'>) {
@@ -47,7 +47,7 @@ export function WeeklyCardScreen({ route }: ScreenProps<'WeeklyCard'>) {
     <CardPage
       title={title}
       card={weeklyCard(i18n, note, `${monday} – ${sunday}`, name)}
-      below={<NameSwitch child={child} shown={showFirstName} />}
+      below={<CardOptions child={child} showFirstName={showFirstName} />}
       otherAction={{
         label: t`Send as text`,
         onPress: () => sharer.shareText(noteText(i18n, note, name)),
