@@ -10,51 +10,57 @@ import { useDesk } from '../useDesk';
 import { Screen } from './Screen';
 import { SideKey } from './SideKey';
 
-/** Around the screen, in dp: the bezel on every side, and the keys along one. */
-const margins = { plain: 60, withKeys: 120 };
+/** Space reserved around the screen in portrait, in dp. The width includes the side keys. */
+const margins = { width: 120, height: 60 };
+
+/** Not a static style: Chromium repaints an outlined element on every Lottie frame inside it. */
+const hapticKeyframes = {
+  outline: ['4px solid #6d50c680', '4px solid transparent'],
+  outlineOffset: ['0', '14px'],
+};
 
 export function Handset() {
   const { phone, pace } = useDesk();
-  const stage = useRef<HTMLElement>(null);
-  const body = useRef<HTMLDivElement>(null);
+  const stageRef = useRef<HTMLElement>(null);
+  const handsetRef = useRef<HTMLDivElement>(null);
   const [scale, setScale] = useState(1);
 
   const { size, heldSideways } = phone.state;
-  const across = size.width + margins.withKeys;
-  const along = size.height + margins.plain;
+  const portraitWidth = size.width + margins.width;
+  const portraitHeight = size.height + margins.height;
 
   useLayoutEffect(() => {
-    const room = stage.current;
-    if (!room) return;
-    const [width, height] = heldSideways ? [along, across] : [across, along];
-    const fit = () => setScale(Math.min(1, room.clientWidth / width, room.clientHeight / height));
-    const observer = new ResizeObserver(fit);
-    observer.observe(room);
-    fit();
+    const stage = stageRef.current;
+    if (!stage) return;
+    const [width, height] = heldSideways
+      ? [portraitHeight, portraitWidth]
+      : [portraitWidth, portraitHeight];
+    const updateScale = () =>
+      setScale(Math.min(1, stage.clientWidth / width, stage.clientHeight / height));
+    const observer = new ResizeObserver(updateScale);
+    observer.observe(stage);
+    updateScale();
     return () => observer.disconnect();
-  }, [across, along, heldSideways]);
+  }, [portraitWidth, portraitHeight, heldSideways]);
 
   useEffect(
     () =>
       phone.hapticTicks.subscribe(() => {
-        body.current?.animate(
-          { outlineColor: ['#6d50c680', 'transparent'], outlineOffset: ['0', '14px'] },
-          450,
-        );
+        handsetRef.current?.animate(hapticKeyframes, 450);
       }),
     [phone],
   );
 
-  const volume = (key: VolumeKey) => (down: boolean) => {
+  const createVolumeHandler = (key: VolumeKey) => (down: boolean) => {
     pace.catchUp();
     if (down) phone.keys.down(key);
     else phone.keys.up(key);
   };
 
   return (
-    <main className="stage" ref={stage} aria-label="Pretend phone">
+    <main className="stage" ref={stageRef} aria-label="Pretend phone">
       <div
-        ref={body}
+        ref={handsetRef}
         className={heldSideways ? 'handset sideways' : 'handset'}
         style={scale < 1 ? { transform: `scale(${scale})` } : undefined}
       >
@@ -65,8 +71,18 @@ export function Handset() {
           <Screen />
         </div>
         <div className="side-keys">
-          <SideKey label="Volume up" keys="+=" icon={Plus} onChange={volume('volumeUp')} />
-          <SideKey label="Volume down" keys="-_" icon={Minus} onChange={volume('volumeDown')} />
+          <SideKey
+            label="Volume up"
+            keys="+="
+            icon={Plus}
+            onChange={createVolumeHandler('volumeUp')}
+          />
+          <SideKey
+            label="Volume down"
+            keys="-_"
+            icon={Minus}
+            onChange={createVolumeHandler('volumeDown')}
+          />
           <SideKey
             label="Power"
             keys="Pp"

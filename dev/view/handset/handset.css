@@ -24,12 +24,21 @@
 .handset {
   padding: 12px;
   border-radius: 48px;
-  outline: 4px solid transparent;
   background: #17101c;
   box-shadow:
     inset 0 0 0 2px #6b5a78,
     inset 0 0 0 4px #2c2134,
     0 10px 26px -6px #3b214566;
+}
+
+.handset::after {
+  /* Covers the clip path's antialiased edge, where a light window shows through a dark one. */
+  content: '';
+  position: absolute;
+  inset: 10px;
+  border: 3px solid #17101c;
+  border-radius: 39px;
+  pointer-events: none;
 }
 
 .glass {
@@ -38,8 +47,8 @@
   background: #050307;
 }
 
-/* The front camera. */
-.glass::after {
+/* The camera cutout. The landscape safe area has no inset for it, so it is portrait-only. */
+.screen[data-landscape='false']::after {
   content: '';
   position: absolute;
   top: 9px;
@@ -49,11 +58,6 @@
   border-radius: 50%;
   background: radial-gradient(circle at 40% 35%, #33407a, #08060c 55%);
   pointer-events: none;
-}
-
-.sideways .glass::after {
-  top: calc(50% - 7px);
-  left: 9px;
 }
 
 .screen {
