@@ -8,21 +8,25 @@ import type { Desk } from '../../desk/desk';
 import { packages } from '../../model/packages';
 import { bothPermissions } from '../../model/state';
 import { useDesk } from '../useDesk';
-import { steps } from './steps';
+import { getInstruction, steps, type EventCounts } from './steps';
 
-function tickStepsOff(desk: Desk) {
-  let caught = 0;
-  const stopCounting = desk.phone.lockEvents.subscribe(({ type }) => {
-    if (type === 'tapCaught') caught += 1;
+function trackCompletedSteps(desk: Desk) {
+  const eventCounts: EventCounts = { tapCaught: 0, unlocked: 0 };
+  const unsubscribeFromLock = desk.phone.lockEvents.subscribe(({ type }) => {
+    // Ignores the practice lock in onboarding, which precedes the "lock" step.
+    if (!desk.extras.stepsTried.includes('lock')) return;
+    if (type === 'tapCaught' || type === 'unlocked') eventCounts[type] += 1;
   });
-  const stopTicking = desk.settled.subscribe(() => {
+  const unsubscribeFromDesk = desk.settled.subscribe(() => {
     const { stepsTried } = desk.extras;
-    const done = steps.find(({ id, isDone }) => !stepsTried.includes(id) && isDone(desk, caught));
-    if (done) desk.set({ stepsTried: [...stepsTried, done.id] });
+    const completedStep = steps.find(
+      ({ id, isDone }) => !stepsTried.includes(id) && isDone(desk, eventCounts),
+    );
+    if (completedStep) desk.set({ stepsTried: [...stepsTried, completedStep.id] });
   });
   return () => {
-    stopCounting();
-    stopTicking();
+    unsubscribeFromLock();
+    unsubscribeFromDesk();
   };
 }
 
@@ -38,9 +42,9 @@ function skipSetUp(desk: Desk) {
 
 export function Guide() {
   const desk = useDesk();
-  useEffect(() => tickStepsOff(desk), [desk]);
+  useEffect(() => trackCompletedSteps(desk), [desk]);
   const { stepsTried } = desk.extras;
-  const current = steps.find(({ id }) => !stepsTried.includes(id));
+  const currentStep = steps.find(({ id }) => !stepsTried.includes(id));
 
   return (
     <aside className="side guide" aria-label="Guide">
@@ -56,26 +60,26 @@ export function Guide() {
         <h2>Try this</h2>
         <ol>
           {steps.map((step, index) => {
-            const done = stepsTried.includes(step.id);
+            const isDone = stepsTried.includes(step.id);
             return (
-              <li key={step.id} data-done={done} aria-current={step === current && 'step'}>
+              <li key={step.id} data-done={isDone} aria-current={step === currentStep && 'step'}>
                 <span className="number">
-                  {done ? (
+                  {isDone ? (
                     <Check size={16} strokeWidth={3.5} role="img" aria-label="Done" />
                   ) : (
                     index + 1
                   )}
                 </span>
                 <h3>{step.title}</h3>
-                {step === current && <p>{step.how}</p>}
-                {step === current && index === 0 && (
+                {step === currentStep && <p>{getInstruction(step, desk)}</p>}
+                {step === currentStep && index === 0 && (
                   <button onClick={() => skipSetUp(desk)}>Do it for me</button>
                 )}
               </li>
             );
           })}
         </ol>
-        {!current && (
+        {!currentStep && (
           <p className="further">
             That is a whole hand-over. Next, start Cartoon time under Moments and skip to the end of
             its timer, or long-press the app’s icon.

@@ -19,6 +19,14 @@
   grid-area: guide;
 }
 
+/* A fixed offset instead of centring, so that the guide stays still when a step expands. */
+@media (min-width: 1041px) {
+  .guide {
+    justify-content: start;
+    padding-top: max(16px, 50dvh - 315px);
+  }
+}
+
 .guide header {
   display: flex;
   align-items: center;
