@@ -7,7 +7,7 @@ import { AppLife } from './appLife';
 import type { Dialog, DialogContent } from './dialog';
 import { freshExtras, type Errand, type Extras } from './extras';
 import { Pace } from './pace';
-import { forget, load, save } from './saved';
+import { clearSavedState, load, save } from './saved';
 import { ToddlerPlayback } from './toddlerPlayback';
 
 const tickMs = 40;
@@ -29,7 +29,7 @@ export class Desk {
   dialog: Dialog | null = null;
   private settling = false;
   private away = false;
-  private wiped = false;
+  private isResetting = false;
 
   constructor() {
     const saved = load();
@@ -124,9 +124,10 @@ export class Desk {
     this.runningApp();
   }
 
-  startAfresh() {
-    this.wiped = true;
-    forget();
+  resetPhone() {
+    this.isResetting = true;
+    clearSavedState();
+    indexedDB.deleteDatabase(this.extras.databaseName);
     location.reload();
   }
 
@@ -163,7 +164,7 @@ export class Desk {
   }
 
   private save() {
-    if (this.wiped) return;
+    if (this.isResetting) return;
     const { state, wallMs } = this.phone;
     save({ phone: state, extras: this.extras, wallMs, realMs: Date.now() });
   }

@@ -19,4 +19,4 @@ export function load() {
 
 export const save = (saved: Saved) => localStorage.setItem(savedKey, JSON.stringify(saved));
 
-export const forget = () => localStorage.removeItem(savedKey);
+export const clearSavedState = () => localStorage.removeItem(savedKey);

@@ -66,7 +66,7 @@ export function Controls() {
       </div>
       <div className="group">
         <Chip label="Load a sample family" icon={Users} onClick={loadSampleFamily} />
-        <Chip label="Start afresh" onClick={() => desk.startAfresh()} />
+        <Chip label="Start afresh" onClick={() => desk.resetPhone()} />
       </div>
     </aside>
   );

@@ -21,11 +21,15 @@ export class Phone extends Hands {
 
   async start(start: Start = {}) {
     await this.page.addInitScript(
-      ([key, saved]) => void (localStorage[key] ??= saved),
+      ([key, initialState]) => {
+        // The script runs on every load, including the one after "Start afresh" clears `key`.
+        if (!sessionStorage.isSeeded) localStorage[key] ??= initialState;
+        sessionStorage.isSeeded = true;
+      },
       [savedKey, JSON.stringify(startingState(start))],
     );
     await this.page.goto('/');
-    await this.appStarted();
+    await this.waitForAppStart();
   }
 
   /** An app by its label, or Launcher, Shade, Lock screen or Recent apps. Visible while in front. */
@@ -145,7 +149,7 @@ export class Phone extends Hands {
     );
   }
 
-  private async appStarted() {
+  private async waitForAppStart() {
     const crash = this.page
       .waitForEvent('pageerror', { timeout: 0 })
       .then((error) => Promise.reject(error));
