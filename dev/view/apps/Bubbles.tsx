@@ -2,29 +2,31 @@ import { useState } from 'react';
 
 const bubbleCount = 7;
 
-/** Scatters by number, so that a bubble keeps its place from one drawing to the next. */
-const placeOf = (bubble: number) => ({
-  left: `${4 + ((bubble * 37) % 68)}%`,
-  top: `${14 + ((bubble * 29) % 64)}%`,
-  width: 64 + ((bubble * 17) % 44),
-  animationDelay: `${-(bubble % 5)}s`,
+/** The R2 low-discrepancy sequence, which spreads consecutive ids evenly over two dimensions. */
+const sequenceStep = { x: 0.7549, y: 0.5698 };
+
+const getBubbleStyle = (id: number) => ({
+  left: `${4 + 68 * ((id * sequenceStep.x) % 1)}%`,
+  top: `${14 + 64 * ((id * sequenceStep.y) % 1)}%`,
+  width: 64 + ((id * 17) % 44),
+  animationDelay: `${-(id % 5)}s`,
 });
 
 export function Bubbles() {
-  const [bubbles, setBubbles] = useState(Array.from({ length: bubbleCount }, (_, index) => index));
-  const next = Math.max(...bubbles) + 1;
-  const pop = (popped: number) =>
-    setBubbles([...bubbles.filter((bubble) => bubble !== popped), next]);
+  const [bubbleIds, setBubbleIds] = useState(Array.from({ length: bubbleCount }, (_, id) => id));
+  const nextId = Math.max(...bubbleIds) + 1;
+  const replaceBubble = (poppedId: number) =>
+    setBubbleIds([...bubbleIds.filter((id) => id !== poppedId), nextId]);
   return (
     <>
-      <h2 className="app-title">Popped: {next - bubbleCount}</h2>
-      {bubbles.map((bubble) => (
+      <h2 className="app-title">Popped: {nextId - bubbleCount}</h2>
+      {bubbleIds.map((id) => (
         <button
-          key={bubble}
+          key={id}
           className="bubble"
           aria-label="Bubble"
-          style={placeOf(bubble)}
-          onClick={() => pop(bubble)}
+          style={getBubbleStyle(id)}
+          onClick={() => replaceBubble(id)}
         />
       ))}
     </>

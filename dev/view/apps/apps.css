@@ -13,6 +13,16 @@
   background: var(--ground);
 }
 
+/* The delay exceeds a start from Metro's cache. The app's first screen covers the notice. */
+.bundling-notice {
+  position: absolute;
+  top: calc(50% + 80px);
+  width: 220px;
+  color: var(--inkSoft);
+  text-align: center;
+  animation: appear 0.3s 5s backwards;
+}
+
 .app-icon {
   flex: none;
   border-radius: 29%;

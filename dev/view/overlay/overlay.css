@@ -29,7 +29,8 @@
   display: flex;
   align-items: center;
   font-weight: 700;
-  line-height: 1.2;
+  /* LINE_HEIGHT / TEXT_SIZE in Sketch.kt. */
+  line-height: 1.4;
   text-align: center;
   white-space: pre-line;
 }

@@ -26,29 +26,33 @@ export function PhoneControls() {
         on={state.swipesEscape}
         onChange={(swipesEscape) => phone.set({ swipesEscape })}
       />
-      <Switch
-        label="Screen reader"
-        detail={state.screenReaderOn ? 'Tab to the ghost, then press Enter' : undefined}
-        on={state.screenReaderOn}
-        onChange={(screenReaderOn) => phone.set({ screenReaderOn })}
-      />
-      <Switch
-        label="200% text"
-        on={state.largeText}
-        onChange={(largeText) => phone.set({ largeText })}
-      />
-      <Select
-        label="Screen"
-        options={sizeLabels}
-        value={sizes.find((size) => screenSizes[size].width === state.size.width) ?? 'usual'}
-        onChange={(size) => phone.set({ size: screenSizes[size] })}
-      />
-      <Select
-        label="Language"
-        options={languages}
-        value={extras.language}
-        onChange={(language) => desk.whileAway(() => desk.set({ language }))}
-      />
+      <div className="control-row">
+        <Switch
+          label="Screen reader"
+          on={state.screenReaderOn}
+          onChange={(screenReaderOn) => phone.set({ screenReaderOn })}
+        />
+        <Switch
+          label="200% text"
+          on={state.largeText}
+          onChange={(largeText) => phone.set({ largeText })}
+        />
+      </div>
+      {state.screenReaderOn && <small>Tab to the ghost, then press Enter</small>}
+      <div className="control-row">
+        <Select
+          label="Screen"
+          options={sizeLabels}
+          value={sizes.find((size) => screenSizes[size].width === state.size.width) ?? 'usual'}
+          onChange={(size) => phone.set({ size: screenSizes[size] })}
+        />
+        <Select
+          label="Language"
+          options={languages}
+          value={extras.language}
+          onChange={(language) => desk.whileAway(() => desk.set({ language }))}
+        />
+      </div>
     </Group>
   );
 }

@@ -26,6 +26,30 @@
   min-height: 26px;
 }
 
+.control-row {
+  display: grid;
+  flex: 0 0 100%;
+  grid-template-columns: auto auto;
+  align-items: center;
+  gap: 14px;
+  min-height: 26px;
+}
+
+.control-row .switch {
+  gap: 6px;
+}
+
+/* The selected option describes the control, so the label is only for screen readers. */
+.control-row .select {
+  font-size: 0;
+}
+
+.control-row .select select {
+  width: 100%;
+  min-width: 0;
+  font-size: 14px;
+}
+
 .group h2,
 .controls summary {
   font-size: 15px;
@@ -72,7 +96,7 @@
 }
 
 .select select {
-  width: 140px;
+  min-width: 132px;
   padding: 4px 8px;
   border: 1px solid var(--line);
   border-radius: 14px;
@@ -81,6 +105,7 @@
 
 @media (pointer: coarse) {
   .chip,
+  .control-row,
   .group > label {
     min-height: 44px;
   }

@@ -7,11 +7,26 @@
   overflow-y: auto;
 }
 
+/* Left-aligned, because the overlay's default position is the top right corner. */
+.launcher .big-clock {
+  margin-left: 12px;
+  text-align: left;
+}
+
+.launcher .big-clock time {
+  font-size: min(64px, 15cqmin);
+}
+
+[data-landscape='true'] .launcher {
+  flex-flow: row wrap;
+}
+
 .widget {
   display: flex;
   flex: none;
   align-items: center;
-  align-self: center;
+  align-self: start;
+  margin-left: 12px;
   gap: 10px;
   height: 80px;
   padding: 0 26px 0 20px;
@@ -25,6 +40,7 @@
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(84px, 24%), 1fr));
   row-gap: 22px;
+  width: 100%;
   margin-top: auto;
 }
 
@@ -63,6 +79,10 @@
   color: #1d1b22;
   background: #f7f3fb;
   animation: appear 0.15s;
+}
+
+[data-landscape='true'] .shortcuts {
+  grid-template-columns: auto auto;
 }
 
 .shortcuts button,

@@ -32,6 +32,11 @@
     linear-gradient(#3c3580, #8460ab 32%, #f0a48f 58%);
 }
 
+/* The lock screen and the alarm draw white text over the wallpaper's brightest area. */
+.wallpaper:has(> .spread) {
+  box-shadow: inset 0 0 0 100cqmax #17102899;
+}
+
 /* White, inverted by what lies beneath, reads on a light app and on a dark one. */
 .bar {
   position: absolute;
@@ -42,7 +47,8 @@
   touch-action: none;
 }
 
-.lit:has(> :is(.wallpaper, .dark, .shade):not([hidden])) .bar {
+.lit:has(> :is(.wallpaper, .dark, .shade):not([hidden])) .bar,
+.dialog-layer ~ .status-bar {
   mix-blend-mode: normal;
 }
 
