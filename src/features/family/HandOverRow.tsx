@@ -18,6 +18,7 @@ import { EmojiPlate } from '../../ui/EmojiPlate';
 import { usePorts } from '../../ui/ports';
 import { Text } from '../../ui/Text';
 import type { Tone } from '../../ui/theme';
+import { useCompactLayout } from '../../ui/useCompactLayout';
 import { useDuration } from '../../ui/useDuration';
 import { useFormat } from '../../ui/useFormat';
 
@@ -32,6 +33,7 @@ const statusBadges = {
 
 export function HandOverRow({ session, today }: { session: SessionView; today: LocalDate }) {
   const { t } = useLingui();
+  const { isNarrow } = useCompactLayout();
   const { clock } = usePorts();
   const format = useFormat();
   const formatDuration = useDuration();
@@ -45,10 +47,15 @@ export function HandOverRow({ session, today }: { session: SessionView; today: L
     minutes === 0 ? t`Under a minute` : formatDuration(minutes),
     taps > 0 && t`${plural(taps, { one: '# tap', other: '# taps' })}`,
   ];
+  const thumbnail = moment ? (
+    <EmojiPlate emoji={moment.emoji} size={40} />
+  ) : (
+    <Ghost pose="happy" size={40} />
+  );
 
   return (
     <View accessible role="listitem" style={styles.row}>
-      {moment ? <EmojiPlate emoji={moment.emoji} size={40} /> : <Ghost pose="happy" size={40} />}
+      {!isNarrow && thumbnail}
       <View style={styles.textColumn}>
         <View style={styles.heading}>
           <Text variant="label" style={styles.name}>

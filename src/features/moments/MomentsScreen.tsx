@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { useQuery } from '../../data/react';
 import { Card } from '../../ui/Card';
 import { useStartHandOver } from '../../ui/handOver';
-import { Icon } from '../../ui/Icon';
 import { useAppNavigation } from '../../ui/routes';
 import { Row } from '../../ui/Row';
 import { TabScreen } from '../../ui/Screen';
@@ -49,7 +48,7 @@ export function MomentsScreen() {
       </Loaded>
       <Card tone="action" rows>
         <Row
-          leading={<Icon icon={Plus} colour="action" size={28} />}
+          icon={Plus}
           label={t`New moment`}
           detail={t`Your own timer, 5 to 60 minutes`}
           premium={needsPremium}

@@ -5,11 +5,13 @@ import type { PremiumStatus } from '../../rules/premium';
 import { Ghost } from '../../ui/art/Ghost';
 import { Banner } from '../../ui/Banner';
 import { Text } from '../../ui/Text';
+import { useCompactLayout } from '../../ui/useCompactLayout';
 import { useFormat } from '../../ui/useFormat';
 
 /** Shows no renewal date: Play does not report one, and `expiresAt` is an estimate. */
 export function StatusHeader({ stage, period, until }: PremiumStatus) {
   const { t } = useLingui();
+  const { isShort } = useCompactLayout();
   const format = useFormat();
 
   if (stage === 'grace') {
@@ -36,7 +38,7 @@ export function StatusHeader({ stage, period, until }: PremiumStatus) {
 
   return (
     <View style={{ alignItems: 'center' }}>
-      <Ghost pose="premium" size={112} />
+      {!isShort && <Ghost pose="premium" size={112} />}
       <Text variant="heading" centred>
         {title}
       </Text>

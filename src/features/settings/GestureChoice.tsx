@@ -11,6 +11,7 @@ import { Card } from '../../ui/Card';
 import { CheckRow } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
+import { useCompactLayout } from '../../ui/useCompactLayout';
 import { useDeviceFacts } from '../../ui/useDeviceFacts';
 import { NewGestureSheet } from './NewGestureSheet';
 import { useChangeSettings } from './useChangeSettings';
@@ -25,20 +26,21 @@ const gestures = {
 
 export function GestureChoice({ chosen, inForce, premium }: QueryValue<'settings'>) {
   const { t } = useLingui();
-  const change = useChangeSettings();
-  const facts = useDeviceFacts().value;
-  const [changedTo, setChangedTo] = useState<UnlockGesture | null>(null);
+  const { isNarrow } = useCompactLayout();
+  const changeSettings = useChangeSettings();
+  const deviceFacts = useDeviceFacts().value;
+  const [newGesture, setNewGesture] = useState<UnlockGesture | null>(null);
 
-  async function choose(unlockGesture: UnlockGesture) {
-    const saved = await change({ unlockGesture });
-    if (saved && unlockGesture !== chosen.unlockGesture) setChangedTo(unlockGesture);
+  async function selectGesture(unlockGesture: UnlockGesture) {
+    const saved = await changeSettings({ unlockGesture });
+    if (saved && unlockGesture !== chosen.unlockGesture) setNewGesture(unlockGesture);
   }
 
-  function detailOf(gesture: UnlockGesture) {
+  function getDescription(gesture: UnlockGesture) {
     if (gesture === chosen.unlockGesture && gesture !== inForce.unlockGesture) {
       return t`Kept, but not applied. Double-tap unlocks for now.`;
     }
-    if (gesture === 'shake' && facts?.hasAccelerometer === false) {
+    if (gesture === 'shake' && deviceFacts?.hasAccelerometer === false) {
       return t`This phone cannot feel a shake, so double-tap unlocks instead.`;
     }
     return t(gestures[gesture].how);
@@ -51,21 +53,21 @@ export function GestureChoice({ chosen, inForce, premium }: QueryValue<'settings
           <CheckRow
             key={gesture}
             role="radio"
-            leading={<Art picture={gesturePictures[gesture]} width={52} />}
+            leading={!isNarrow && <Art picture={gesturePictures[gesture]} width={52} />}
             label={t(gestures[gesture].name)}
-            detail={detailOf(gesture)}
+            detail={getDescription(gesture)}
             premium={!premium.active && needsPremium.settings({ unlockGesture: gesture })}
             checked={gesture === chosen.unlockGesture}
-            onPress={() => choose(gesture)}
+            onPress={() => selectGesture(gesture)}
           />
         ))}
       </Card>
       <Text variant="caption">{t`Holding volume-down for 5 seconds always unlocks too.`}</Text>
-      {changedTo && (
+      {newGesture && (
         <NewGestureSheet
-          gesture={changedTo}
-          how={detailOf(changedTo)}
-          onClose={() => setChangedTo(null)}
+          gesture={newGesture}
+          how={getDescription(newGesture)}
+          onClose={() => setNewGesture(null)}
         />
       )}
     </Section>

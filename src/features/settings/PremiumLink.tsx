@@ -5,8 +5,9 @@ import { Ghost } from '../../ui/art/Ghost';
 import { Card } from '../../ui/Card';
 import { useAppNavigation } from '../../ui/routes';
 import { Row } from '../../ui/Row';
+import { useCompactLayout } from '../../ui/useCompactLayout';
 
-const standings = {
+const detailByStage = {
   free: msg`See what it adds, or restore a purchase.`,
   paid: msg`It is on. Thank you!`,
   grace: msg`It ends soon. Renew or restore it.`,
@@ -15,13 +16,14 @@ const standings = {
 
 export function PremiumLink({ stage }: PremiumStatus) {
   const { t } = useLingui();
+  const { isNarrow } = useCompactLayout();
   const navigation = useAppNavigation();
   return (
     <Card tone="action" rows>
       <Row
-        leading={<Ghost pose="premium" size={56} />}
+        leading={!isNarrow && <Ghost pose="premium" size={56} />}
         label={t`Premium`}
-        detail={t(standings[stage])}
+        detail={t(detailByStage[stage])}
         onPress={() => navigation.navigate('Premium')}
       />
     </Card>
