@@ -1,11 +1,12 @@
 import { getCalendars } from 'expo-localization';
 
 import type { Clock } from '../src/ports/clock';
+import { normalizeZoneId } from '../src/rules/calendar';
 
 export const clock: Clock = {
   now: () => Date.now(),
-  // Hermes keeps the zone it started in, and the accessibility service keeps it alive across journeys.
-  zone: () => getCalendars()[0].timeZone ?? 'system',
+  // Hermes caches the zone at start-up, and the process can outlive a time zone change.
+  zone: () => normalizeZoneId(getCalendars()[0].timeZone ?? 'system'),
   after(delayMs, callback) {
     const timer = setTimeout(callback, delayMs);
     return () => clearTimeout(timer);

@@ -41,3 +41,6 @@ export function nextStrikeOf(hour: number, now: number, zone: string) {
   const todays = instantAt(today, hour, zone);
   return todays > now ? todays : instantAt(addDays(today, 1), hour, zone);
 }
+
+/** Hermes's Intl rejects Android's fixed-offset ids such as "GMT+05:30". Luxon parses "UTC+05:30" itself. */
+export const normalizeZoneId = (zoneId: string) => zoneId.replace(/^GMT(?=[+-])/, 'UTC');
