@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { Toaster } from 'sonner-native';
 import { Icon } from '../ui/Icon';
-import { fonts, usePalette } from '../ui/theme';
+import { column, fonts, usePalette } from '../ui/theme';
 
 const icons = {
   success: <Icon icon={CircleCheck} colour="ground" />,
@@ -19,6 +19,7 @@ export function Toasts() {
       duration={5000}
       icons={icons}
       toastOptions={{
+        toastContainerStyle: column,
         style: { backgroundColor: palette.ink, borderRadius: 20 },
         titleStyle: {
           color: palette.ground,

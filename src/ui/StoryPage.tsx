@@ -11,7 +11,7 @@ interface Props {
 }
 
 /** In dp at font scale 1. */
-const MAX_TEXT_WIDTH = 380;
+const MAX_TEXT_WIDTH = 360;
 
 /** A centred illustration above a title and message, which form a live region. */
 export function StoryPage({ picture, title, message, children }: Props) {
