@@ -27,7 +27,22 @@ body > [style*='safe-area-inset'] {
 
 /* React Native for Web has no font scale. Each outermost text has a direction, and nothing else does. */
 .large-text [dir='auto']:not(input, textarea) {
-  zoom: 2;
+  zoom: var(--max-font-scale, 2);
+}
+
+/* Emulates allowFontScaling={false} on decorative text. */
+[aria-hidden='true'] > [dir='auto'] {
+  --max-font-scale: 1;
+}
+
+/* Emulates maxFontSizeMultiplier in TabBar.tsx. */
+[role='tab'] [dir='auto'] {
+  --max-font-scale: 1.3;
+}
+
+/* The DOM does not distinguish titles from headings, so both use the larger cap in Text.tsx. */
+[role='heading'] {
+  --max-font-scale: 1.7;
 }
 
 /* Twice Nunito's own x-height, which unlike a zoom leaves a field's padding as it is. */

@@ -28,6 +28,7 @@
 .plate {
   display: flex;
   align-items: center;
+  font-family: Nunito, sans-serif;
   font-weight: 700;
   /* LINE_HEIGHT / TEXT_SIZE in Sketch.kt. */
   line-height: 1.4;
