@@ -33,10 +33,11 @@ export class Apps {
     this.system.set({ stack: without(this.system.state.stack, app) });
   }
 
-  /** As by a swipe in Recents. */
+  /** Removes the task of `app`, as a swipe in Recents does. */
   close(app: string) {
-    const { stack, recents, player, inVideoCall } = this.system.state;
+    const { stack, recents, player, inVideoCall, keyboardOpen } = this.system.state;
     this.system.set({
+      keyboardOpen: keyboardOpen && app !== this.system.foreground,
       stack: without(stack, app),
       recents: without(recents, app),
       player: player === app ? null : player,
