@@ -8,27 +8,32 @@ import { play } from './play';
 
 const exitCodes = { expectationDiffers: 1, badInput: 2 };
 
-function refuse(message: string): never {
+function exitWithInputError(message: string): never {
   console.error(message);
   process.exit(exitCodes.badInput);
 }
 
-function read(file: string): Scenario[] {
+function readScenarios(file: string): Scenario[] {
   try {
-    // npm runs a script from the project's root, and INIT_CWD is where the user stands.
+    // npm runs a script from the project root. INIT_CWD is the caller's working directory.
     const bytes = fs.readFileSync(path.resolve(process.env.INIT_CWD ?? '', file));
     // Unlike Buffer, TextDecoder drops a byte-order mark.
     return parseScenarios(new TextDecoder().decode(bytes));
   } catch (error) {
     const cause = error instanceof SyntaxError ? 'Not valid JSON: ' : '';
-    refuse(`${file}: ${cause}${(error as Error).message}`);
+    exitWithInputError(`${file}: ${cause}${(error as Error).message}`);
   }
 }
 
-const [file, ...surplus] = process.argv.slice(2);
-if (!file || surplus.length > 0) refuse('Usage: npm run -s replay -- FILE');
+const [file, ...extraArguments] = process.argv.slice(2);
+if (!file || extraArguments.length > 0) exitWithInputError('Usage: npm run -s replay -- FILE');
 
-for (const scenario of read(file)) {
+// A reader such as `head` closes the pipe early. The exit code still reports the expectations.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
+for (const scenario of readScenarios(file)) {
   const { result, failures } = play(scenario);
   console.log(JSON.stringify(result));
   for (const failure of failures) console.error(`"${scenario.name}": the engine logged ${failure}`);
