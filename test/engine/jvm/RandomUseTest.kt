@@ -18,7 +18,7 @@ class RandomUseTest {
         )
 
     fun `no sequence of inputs makes the engine throw or draw a control off the screen`() {
-        val drawn = HashSet<String>()
+        val drawnItemIds = HashSet<String>()
         for (seed in 1..150) {
             val host = FakeHost()
             val random = Random(seed)
@@ -26,16 +26,16 @@ class RandomUseTest {
                 random.act(host)
                 host.failures.firstOrNull()?.let { throw AssertionError("seed $seed", it) }
                 if (host.shown == null) return@repeat
-                host.scene.mapTo(drawn) { it.id.substringBefore('-') }
-                val safe = host.display.safeArea
+                host.scene.mapTo(drawnItemIds) { it.id.substringBefore('-') }
+                val safeArea = host.display.safeArea
                 for (item in host.scene.filter { it is SceneItem.Text || it.id in setOf("ghost", "sleepy", "next") }) {
-                    assertTrue(safe.union(item.rect) == safe, "seed $seed: $item")
+                    assertTrue(safeArea.union(item.rect) == safeArea, "seed $seed: $item")
                 }
             }
         }
-        val everything = "ghost remove note chip fiveMore endGently seeOptions badge sleepy next blackout veil " +
-            "track knob holdRing emergencyRing sparkle"
-        assertEquals(everything.split(' ').toSet(), drawn)
+        val expectedItemIds = "ghost remove note chip fiveMore endGently seeOptions badge sleepy next blackout veil " +
+            "track trackArrow knob holdRing emergencyRing sparkle"
+        assertEquals(expectedItemIds.split(' ').toSet(), drawnItemIds)
     }
 
     private fun Random.oneIn(n: Int) = nextInt(n) == 0
