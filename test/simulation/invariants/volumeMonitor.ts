@@ -1,4 +1,5 @@
 import type { PretendPhone } from '../../../dev/model/pretendPhone';
+import type { VolumeKey } from '../../../dev/model/volumeKeys';
 import { SECOND } from '../../support/time';
 import type { Counters } from '../counters';
 import type { CheckInvariant } from './definitions';
@@ -12,7 +13,9 @@ export class VolumeMonitor {
   private expectedVolume = 0;
   private previousVolume: number;
   private volumeAtKeyDown = 0;
-  private isKeyDown = false;
+  private heldKey: VolumeKey | null = null;
+  /** The engine restores the level from before the fade, not one that volume-up set after it. */
+  private isRaisedAfterLock = false;
   private usableSince: number | null = null;
 
   constructor(
@@ -33,10 +36,10 @@ export class VolumeMonitor {
     });
   }
 
-  recordVolumeKey(isDown: boolean) {
-    this.isKeyDown = isDown;
+  recordHeldKey(key: VolumeKey | null) {
+    this.heldKey = key;
     this.usableSince = null;
-    if (!isDown) return;
+    if (key === null) return;
     this.volumeAtKeyDown = this.phone.state.volume;
     this.updateState();
   }
@@ -58,11 +61,17 @@ export class VolumeMonitor {
     if (this.model.activeLock) {
       // The volume limit of a new lock may lower a restored volume.
       this.expectedVolume = 0;
-    } else if (this.isKeyDown) {
+      this.isRaisedAfterLock = false;
+    } else if (this.heldKey) {
       // Once the volume is restored, a key may lower it again.
       if (volume >= this.expectedVolume) this.expectedVolume = 0;
+      if (this.heldKey === 'volumeUp' && volume > this.previousVolume)
+        this.isRaisedAfterLock = true;
     } else if (volume < this.previousVolume) {
-      this.expectedVolume = Math.max(this.expectedVolume, this.previousVolume);
+      if (!this.isRaisedAfterLock) {
+        this.expectedVolume = Math.max(this.expectedVolume, this.previousVolume);
+      }
+      this.isRaisedAfterLock = false;
     }
     if (!this.isPhoneUsable) this.usableSince = null;
     this.previousVolume = volume;
@@ -71,6 +80,6 @@ export class VolumeMonitor {
   private get isPhoneUsable() {
     const { state, ours, shielded } = this.phone;
     const isLocked = shielded || this.model.activeLock !== null || state.keyguardLocked;
-    return state.screenOn && !isLocked && !this.isKeyDown && ours.engine !== null;
+    return state.screenOn && !isLocked && !this.heldKey && ours.engine !== null;
   }
 }

@@ -84,14 +84,14 @@ export const gestureActions: Record<UnlockGesture, (simulation: Simulation) => v
 export function holdKey(simulation: Simulation, key: VolumeKey, whileHeld: () => void) {
   const { phone, monitors } = simulation;
   simulation.runStep(`${key} down`, () => {
-    monitors.volume.recordVolumeKey(true);
+    monitors.volume.recordHeldKey(key);
     if (key === 'volumeDown') monitors.lock.recordVolumeDownKey(true);
     phone.keys.down(key);
   });
   whileHeld();
   simulation.runStep(`${key} up`, () => {
     phone.keys.up(key);
-    monitors.volume.recordVolumeKey(false);
+    monitors.volume.recordHeldKey(null);
     if (key === 'volumeDown') monitors.lock.recordVolumeDownKey(false);
   });
 }
