@@ -73,16 +73,24 @@ async function checkTotalTaps(simulation: Simulation, sessionsById: Map<string, 
   checkInvariant('boundedDataLoss', totalTapsCaught >= minTotal, { totalTapsCaught, minTotal });
 }
 
-function checkCalmEnds({ checkInvariant }: Simulation, sessions: Session[]) {
+function checkCalmEnds({ model, checkInvariant }: Simulation, sessions: Session[]) {
+  const lockIndexes = new Map(model.sessions.map(({ id }, index) => [id, index]));
   const emergencies = sessions.filter(({ endReason }) => endReason === 'emergency');
   for (const session of sessions) {
-    const followsEmergency = emergencies.some(
+    const recentEmergencies = emergencies.filter(
       ({ childId, endedAt }) =>
         childId === session.childId &&
         endedAt <= session.endedAt &&
         session.endedAt - endedAt <= CALM_END_MS,
     );
-    const expectedCalmEnd = session.endReason === 'timer' && !followsEmergency;
+    // A clock that was set back can give a later emergency unlock an earlier timestamp. History
+    // has only timestamps, so `calmEnd` then depends on the order of the imports.
+    const isAmbiguous =
+      session.endReason === 'timer' &&
+      recentEmergencies.some(({ id }) => lockIndexes.get(id) > lockIndexes.get(session.id));
+    if (isAmbiguous) continue;
+
+    const expectedCalmEnd = session.endReason === 'timer' && recentEmergencies.length === 0;
     checkInvariant('historyAccurate', session.calmEnd === expectedCalmEnd, session);
   }
 }
