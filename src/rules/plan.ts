@@ -1,4 +1,4 @@
-import type { Plan } from '../ports/plan';
+import type { Plan, Shortcut } from '../ports/plan';
 import { bedtimeSpans } from './bedtime';
 import type { Child } from './children';
 import { childrenInForce, HAND_OVERS_PER_DAY, settingsInForce } from './limits';
@@ -15,6 +15,12 @@ interface PlanSources extends Pick<Plan, 'words' | 'colours'> {
   settings: Settings;
   premium: PremiumStatus;
   quotas: Quota[];
+}
+
+/** A shortcut starts from the launcher, so without a `targetPackage` there is nothing to lock yet. */
+function createShortcut(moment: Moment): Shortcut {
+  const lockAtOnce = moment.targetPackage !== null;
+  return { id: moment.id, label: moment.name, config: momentConfig(moment, { lockAtOnce }) };
 }
 
 export function buildPlan(sources: PlanSources): Plan {
@@ -35,8 +41,6 @@ export function buildPlan(sources: PlanSources): Plan {
     bedtime: bedtimeSpans[settings.bedtimeMode],
     colours,
     words,
-    shortcuts: moments
-      .filter((moment) => moment.preset)
-      .map((moment) => ({ id: moment.id, label: moment.name, config: momentConfig(moment) })),
+    shortcuts: moments.filter((moment) => moment.preset).map(createShortcut),
   };
 }

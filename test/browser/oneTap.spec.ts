@@ -57,13 +57,15 @@ test('a session started from the tile appears in Family exactly once', async ({
   await expect(getSessionRows(app)).toHaveText([/Unlocked.*7 taps/]);
 });
 
-test('a launcher shortcut starts its preset moment', async ({ phone }) => {
+test('a launcher shortcut places the ghost with its preset moment', async ({ phone }) => {
   await startAndKillApp(phone);
   await phone.hold(phone.window('Launcher').getByRole('button', { name: 'Touch Lock' }), 600);
   const shortcuts = phone.screen.getByRole('menuitem');
   await expect(shortcuts).toHaveText(['Cartoon time', 'In the car', 'Bedtime story', 'Call']);
 
   await shortcuts.filter({ hasText: 'Cartoon time' }).click();
+  await phone.open('Cartoons');
+  await phone.lock();
   await phone.wait(28 * 60_000);
   await expect(phone.item('badge')).toHaveText('2:00');
 });

@@ -86,6 +86,14 @@ test('presets, the unnamed child and notes follow a change of language', async (
   expect(phone.touchLock.plan.shortcuts[3]).toMatchObject({ id: 'call', label: 'Anruf' });
 });
 
+it('makes a launcher shortcut lock at once only if its moment has a target app', async () => {
+  const phone = newPhone();
+  await phone.commands.updateMoment('cartoon', { targetPackage: 'test.cartoons' });
+  const [cartoonShortcut, carShortcut] = phone.touchLock.plan.shortcuts;
+  expect(cartoonShortcut.config.lockAtOnce).toBe(true);
+  expect(carShortcut.config.lockAtOnce).toBe(false);
+});
+
 describe('while the app is open', () => {
   async function following() {
     const phone = newPhone();
