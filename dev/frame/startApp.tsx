@@ -8,11 +8,12 @@ import type { Desk } from '../desk/desk';
 import { rootElement, systemBars } from '../page';
 import { createStandIns } from '../standIns';
 import { runErrands } from './errands';
+import { emulateFontScale } from './fontScale';
 
-function followDisplay({ phone, extras }: Desk) {
+function applyDisplaySettings({ phone, extras }: Desk) {
   const page = document.documentElement;
   page.lang = extras.language;
-  page.classList.toggle('large-text', phone.state.largeText);
+  emulateFontScale(phone.display.fontScale);
   page.style.setProperty('--system-bars', systemBars(phone.display));
 }
 
@@ -33,7 +34,7 @@ export async function startApp() {
   life.pulses.subscribe(() => {
     if (revision === desk.revision) return;
     revision = desk.revision;
-    followDisplay(desk);
+    applyDisplaySettings(desk);
     root.render(life.hasActivity && activity);
     if (life.deliveries.delete('wakeUp')) {
       syncInBackground().then(() => (life.backgroundSyncs += 1), console.warn);
