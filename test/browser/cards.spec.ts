@@ -79,6 +79,17 @@ test.describe('milestone card', () => {
 });
 
 test.describe('babysitter card', () => {
+  test('uses the selected language but quotes the overlay in the app language', async ({
+    phone,
+    app,
+  }) => {
+    await phone.start();
+    await openBabysitterCard(app);
+    await getButton(app, /^The card’s language/).click();
+    await app.getByRole('radio', { name: 'Deutsch' }).click();
+    await expect(getPreview(app)).toHaveAccessibleName(/Once more.*Sekunden/);
+  });
+
   test('is shared as an opaque 1080 px PNG with every text line', async ({ phone, app }) => {
     await phone.start();
     await openBabysitterCard(app);
