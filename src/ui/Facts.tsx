@@ -1,7 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from './Card';
 import { Text } from './Text';
+
+/** In dp at fontScale 1. With less space than this, the value wraps below the label. */
+const MIN_LABEL_WIDTH = 110;
 
 /** A card of things to read, each a `Fact`. */
 export function Facts({ children }: { children: ReactNode }) {
@@ -9,9 +12,10 @@ export function Facts({ children }: { children: ReactNode }) {
 }
 
 export function Fact({ label, children }: { label: string; children: string | ReactElement }) {
+  const { fontScale } = useWindowDimensions();
   return (
     <View accessible role="listitem" style={styles.fact}>
-      <Text colour="inkSoft" style={styles.label}>
+      <Text colour="inkSoft" style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
         {label}
       </Text>
       {typeof children === 'string' ? (
