@@ -21,7 +21,7 @@ export class LockMonitor {
   private fadeEndsAt = -Infinity;
   /** A ring, a call or an emergency screen postpones the fade. */
   private isFadeDeferred = false;
-  /** Behind the keyguard, the engine gets no event when an emergency screen closes. */
+  /** The engine gets no event when an emergency screen or its call closes behind system UI. */
   private isEmergencyAssumed = false;
   private secondsLeft: number | null = null;
 
@@ -80,7 +80,7 @@ export class LockMonitor {
   private get isShieldRequired() {
     const { foreground, state } = this.phone;
     const isContentVisible = state.screenOn && !state.keyguardLocked && !isUrgent(foreground);
-    return this.model.activeLock !== null && isContentVisible;
+    return this.model.activeLock !== null && isContentVisible && !this.isEmergencyAssumed;
   }
 
   private get isHoldComplete() {
@@ -92,8 +92,9 @@ export class LockMonitor {
     if (!state.screenOn) this.holdStartedAt = null;
     if (this.isFadeDeferred) this.fadeEndsAt = now + FADE_MS;
 
+    const isCovered = state.keyguardLocked || state.shadeOpen;
     if (foreground === packages.emergency) this.isEmergencyAssumed = true;
-    else if (!state.keyguardLocked) this.isEmergencyAssumed = false;
+    else if (!isCovered && foreground !== packages.call) this.isEmergencyAssumed = false;
 
     const hasCallOrAlarm = state.call !== 'none' || state.inVideoCall || state.alarmSounding;
     const isEmergencyVisible = this.isEmergencyAssumed && state.screenOn;
