@@ -1,4 +1,4 @@
-import { isUrgent, packages } from '../../../dev/model/packages';
+import { packages } from '../../../dev/model/packages';
 import { bothPermissions, type PhoneState } from '../../../dev/model/state';
 import { DAY, HOUR, MINUTE, SECOND } from '../../support/time';
 import { killTimings } from '../simulatedDisk';
@@ -57,9 +57,8 @@ function soundAlarm(simulation: Simulation) {
   simulation.runStep('sound alarm', () => simulation.phone.calls.soundAlarm());
 }
 
-/** Not over a call, alarm or emergency screen: the phone model would keep it open after that closes. */
 function openKeyboard(simulation: Simulation) {
-  setPhoneState(simulation, { keyboardOpen: !isUrgent(simulation.phone.foreground) });
+  setPhoneState(simulation, { keyboardOpen: true });
 }
 
 function toggleScreenReader(simulation: Simulation) {
