@@ -9,6 +9,7 @@ import { useEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { HandOver } from '../features/handOver/HandOver';
 import { PermissionSheet } from '../features/permissions/PermissionSheet';
+import { InputBlocker } from '../ui/InputBlocker';
 import { usePorts } from '../ui/ports';
 import type { StackRoutes, TabRoutes } from '../ui/routes';
 import { SheetHost } from '../ui/SheetHost';
@@ -37,9 +38,10 @@ function Tabs() {
 export function Navigation({ onboardingDone }: { onboardingDone: boolean }) {
   const { device, notifier } = usePorts();
   const palette = usePalette();
-  const still = useReducedMotion();
+  const reducedMotion = useReducedMotion();
   const navigation = useNavigationContainerRef<StackRoutes>();
   const [onTabs, setOnTabs] = useState(onboardingDone);
+  const [routeKey, setRouteKey] = useState<string>();
   const goHome = () => navigation.resetRoot({ routes: [{ name: 'Tabs' }] });
 
   useEffect(
@@ -65,13 +67,16 @@ export function Navigation({ onboardingDone }: { onboardingDone: boolean }) {
       ref={navigation}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.ground } }}
       documentTitle={{ enabled: false }}
-      onStateChange={(state) => setOnTabs(state?.routes[state.index]?.name === 'Tabs')}
+      onStateChange={(state) => {
+        setOnTabs(state?.routes[state.index]?.name === 'Tabs');
+        setRouteKey(navigation.getCurrentRoute()?.key);
+      }}
     >
       <SheetHost>
         <HandOver mayInterrupt={onTabs} PermissionSheet={PermissionSheet}>
           <Stack.Navigator
             initialRouteName={onboardingDone ? 'Tabs' : 'Onboarding'}
-            screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}
+            screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'default' }}
             screenLayout={({ children }) => (
               <CrashBoundary onLeave={goHome}>{children}</CrashBoundary>
             )}
@@ -81,6 +86,7 @@ export function Navigation({ onboardingDone }: { onboardingDone: boolean }) {
               <Stack.Screen key={name} name={name} getComponent={load} />
             ))}
           </Stack.Navigator>
+          <InputBlocker contentKey={routeKey} />
         </HandOver>
       </SheetHost>
     </NavigationContainer>

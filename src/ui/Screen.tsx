@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Art } from './art/Art';
 import { headerPictures } from './art/headers';
 import { IconButton } from './IconButton';
+import { InputBlocker } from './InputBlocker';
 import { useAppNavigation } from './routes';
 import { Text } from './Text';
 import { column, sizes, usePalette, useScheme } from './theme';
@@ -22,6 +23,8 @@ interface Body {
   footer?: ReactNode;
   /** Pass false when the content is a list that scrolls by itself. */
   scrolls?: boolean;
+  /** Identifies one page of a multi-page screen. A change resets the scroll and blocks touches briefly. */
+  contentKey?: string | number;
   children: ReactNode;
 }
 
@@ -85,13 +88,11 @@ export function StackScreen({ title, trailing, ...body }: Page) {
 interface BarePage extends Body {
   header?: ReactNode;
   aboveTabBar?: boolean;
-  /** The content scrolls to the top whenever this value changes. */
-  scrollResetKey?: number;
 }
 
 /** Base layout: safe-area insets, keyboard avoidance, scrolling, and an optional header and footer. */
 export function BareScreen(props: BarePage) {
-  const { header, footer, scrolls = true, aboveTabBar, scrollResetKey, children } = props;
+  const { header, footer, scrolls = true, aboveTabBar, contentKey, children } = props;
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
@@ -101,7 +102,7 @@ export function BareScreen(props: BarePage) {
   const scrollView = useRef<ScrollView>(null);
   useEffect(() => {
     scrollView.current?.scrollTo({ y: 0, animated: false });
-  }, [scrollResetKey]);
+  }, [contentKey]);
 
   const contentOverflows = !scrolls || contentHeight - sizes.margin > viewportHeight;
   const footerScrolls = scrolls && footerHeight > windowHeight * MAX_FIXED_FOOTER_RATIO;
@@ -153,6 +154,7 @@ export function BareScreen(props: BarePage) {
           </View>
         )}
       </View>
+      <InputBlocker contentKey={contentKey} />
     </KeyboardAvoidingView>
   );
 }

@@ -1,23 +1,10 @@
-import {
-  Fragment,
-  useCallback,
-  useEffect,
-  useId,
-  useLayoutEffect,
-  useState,
-  type ReactNode,
-} from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Fragment, useCallback, useId, useLayoutEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { InputBlocker } from './InputBlocker';
 import { requiredContext } from './requiredContext';
 
 const [LayerContext, useSetLayer] =
   requiredContext<(id: string, layer: ReactNode) => void>('SheetHost');
-
-/**
- * Touches are blocked for this long after a sheet opens or closes, so that the second press of a
- * double press cannot activate the control that replaced the first target.
- */
-const INPUT_DELAY_MS = 350;
 
 /**
  * Renders sheets above the navigator and the tab bar. React Native's Modal uses a separate native
@@ -35,12 +22,6 @@ export function SheetHost({ children }: { children: ReactNode }) {
   }, []);
 
   const sheetCount = layers.size;
-  const [debouncedSheetCount, setDebouncedSheetCount] = useState(0);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedSheetCount(sheetCount), INPUT_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [sheetCount]);
-  const inputBlocked = sheetCount !== debouncedSheetCount;
 
   return (
     <LayerContext value={setLayer}>
@@ -50,7 +31,7 @@ export function SheetHost({ children }: { children: ReactNode }) {
       {Array.from(layers, ([id, layer]) => (
         <Fragment key={id}>{layer}</Fragment>
       ))}
-      {inputBlocked && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      <InputBlocker contentKey={sheetCount} />
     </LayerContext>
   );
 }

@@ -28,7 +28,7 @@ export function StepScreen({ step, onBack, onSkip, footer, children }: Props) {
   const { t } = useLingui();
   return (
     <BareScreen
-      scrollResetKey={step}
+      contentKey={step}
       header={
         <>
           {onBack && <IconButton label={t`Back`} icon={ArrowLeft} onPress={onBack} />}

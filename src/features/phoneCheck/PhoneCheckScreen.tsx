@@ -33,6 +33,7 @@ export function PhoneCheckScreen() {
     return (
       <StackScreen
         title={title}
+        contentKey="shadeQuestion"
         footer={
           <>
             <Button label={t`Yes, it closed`} onPress={() => answerShade(true)} />
