@@ -27,7 +27,7 @@ export function Stepper({ label, stops, value, format, onChange }: Props) {
         icon={Minus}
         {...stepTo(stops.filter((stop) => stop < value).at(-1))}
       />
-      <Text variant="large" centred aria-live="polite" style={styles.value}>
+      <Text variant="large" centred accessibilityLiveRegion="polite" style={styles.value}>
         {format(value)}
       </Text>
       <IconButton

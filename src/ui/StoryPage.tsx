@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { LiveRegion } from './LiveRegion';
 import { ScaleToFit } from './ScaleToFit';
 import { Text } from './Text';
 
@@ -19,14 +20,14 @@ export function StoryPage({ picture, title, message, children }: Props) {
   return (
     <View style={styles.page}>
       <ScaleToFit>{picture}</ScaleToFit>
-      <View aria-live="polite" style={[styles.text, { maxWidth: MAX_TEXT_WIDTH * fontScale }]}>
+      <LiveRegion style={[styles.text, { maxWidth: MAX_TEXT_WIDTH * fontScale }]}>
         <Text variant="title" centred>
           {title}
         </Text>
         <Text colour="inkSoft" centred>
           {message}
         </Text>
-      </View>
+      </LiveRegion>
       {children}
     </View>
   );

@@ -41,7 +41,7 @@ export function TextField({ label, hint, error, onBlur, ...input }: Props) {
         {...input}
       />
       {error ? (
-        <Text variant="caption" colour="alert" role="alert" aria-live="polite">
+        <Text variant="caption" colour="alert" role="alert" accessibilityLiveRegion="polite">
           {error}
         </Text>
       ) : null}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { NextActivity } from '../../ports/plan';
 import { activityPictures } from '../../ui/art/activities';
 import { Art } from '../../ui/art/Art';
+import { LiveRegion } from '../../ui/LiveRegion';
 import { PictureChoices } from '../../ui/PictureChoices';
 import { Text } from '../../ui/Text';
 
@@ -29,14 +30,14 @@ export function WhatsNext({ value, onChange }: Props) {
   const activity = value && t(names[value]);
   return (
     <View style={{ gap: 4 }}>
-      <View aria-live="polite">
+      <LiveRegion>
         <Text variant="label">{activity ? t`What’s next: ${activity}` : t`What’s next?`}</Text>
         <Text variant="caption">
           {activity
             ? t`The ghost will hold it up as the next timer ends.`
             : t`If you like, pick a picture to end the timer with.`}
         </Text>
-      </View>
+      </LiveRegion>
       <PictureChoices
         role="checkbox"
         label={t`What’s next?`}
