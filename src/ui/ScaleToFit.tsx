@@ -8,15 +8,16 @@ const MIN_VISIBLE_HEIGHT = 56;
 export function ScaleToFit({ children }: { children: ReactNode }) {
   const [availableHeight, setAvailableHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
-  const scale = availableHeight < contentHeight ? availableHeight / contentHeight : 1;
-  const opacity = availableHeight < MIN_VISIBLE_HEIGHT ? 0 : 1;
+  const isVisible = availableHeight >= MIN_VISIBLE_HEIGHT;
+  // Hidden content is clipped rather than scaled: at scale 0, a child cannot measure itself.
+  const scale = isVisible ? Math.min(1, availableHeight / contentHeight) : 1;
   return (
     <View
-      style={[styles.container, { maxHeight: contentHeight }]}
+      style={[styles.container, { maxHeight: contentHeight }, !isVisible && styles.hidden]}
       onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}
     >
       <View
-        style={[styles.content, { opacity, transform: [{ scale }] }]}
+        style={[styles.content, { transform: [{ scale }] }]}
         onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
       >
         {children}
@@ -27,6 +28,7 @@ export function ScaleToFit({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, width: '100%', maxWidth: 400, alignSelf: 'center' },
+  hidden: { opacity: 0, overflow: 'hidden' },
   // Absolute, so that its unscaled height does not contribute to the parent's height.
   content: {
     position: 'absolute',
