@@ -17,6 +17,9 @@ import { Text } from '../../ui/Text';
 import { ImportSheet } from './ImportSheet';
 import { ProblemSheet } from './ProblemSheet';
 
+/** Shared by both results, so that a successful retry replaces the error toast. */
+const IMPORT_TOAST_ID = 'import';
+
 export function MoveScreen() {
   const { t } = useLingui();
   const { sharer } = usePorts();
@@ -43,11 +46,12 @@ export function MoveScreen() {
       console.warn(error);
       toast.error(
         t`Nothing was imported, because it could not be saved. Free some space and try again.`,
+        { id: IMPORT_TOAST_ID },
       );
       return;
     }
     close();
-    toast.success(t`Your family has moved in.`);
+    toast.success(t`Your family has moved in.`, { id: IMPORT_TOAST_ID });
     navigation.popTo('Tabs', { screen: 'Family' });
   }
 
