@@ -91,3 +91,36 @@ test('the notice names nobody, is scheduled once, and is not sent for an empty w
     null,
   ]);
 });
+
+describe('the new note', () => {
+  /** Two children. Only the first has a Session in the week of 4 January. */
+  async function createFamily() {
+    const phone = newPhone();
+    await phone.commands.purchase('monthly');
+    const secondChildId = await phone.commands.addChild(child('Leo'));
+    await phone.handOver('2027-01-04 09:00', 30);
+    return { phone, firstChildId: await phone.activeId(), secondChildId };
+  }
+
+  test('is the selected child’s if they have one', async () => {
+    const { phone, firstChildId, secondChildId } = await createFamily();
+    await phone.handOver('2027-01-04 10:00', 10, { childId: secondChildId });
+    await phone.openAt('2027-01-10 19:00');
+    expect((await phone.queries.newNote(firstChildId)).child.id).toBe(firstChildId);
+    expect((await phone.queries.newNote(secondChildId)).child.id).toBe(secondChildId);
+  });
+
+  test('is another child’s if the selected child has none', async () => {
+    const { phone, firstChildId, secondChildId } = await createFamily();
+    await phone.openAt('2027-01-10 19:00');
+    expect((await phone.queries.newNote(secondChildId)).child.id).toBe(firstChildId);
+  });
+
+  test('expires at the end of Monday', async () => {
+    const { phone, firstChildId } = await createFamily();
+    await phone.openAt('2027-01-11 23:59');
+    expect(await phone.queries.newNote(firstChildId)).not.toBeNull();
+    await phone.openAt('2027-01-12 00:00');
+    expect(await phone.queries.newNote(firstChildId)).toBeNull();
+  });
+});

@@ -1,5 +1,5 @@
 import { Q } from '@nozbe/watermelondb';
-import { localDate } from '../../rules/calendar';
+import { addDays, localDate } from '../../rules/calendar';
 import { byId } from '../../rules/lists';
 import { sevenDayPeriod, sevenDays, toMinutes, totalsIn } from '../../rules/screenTime';
 import type { Session } from '../../rules/sessions';
@@ -64,6 +64,18 @@ export async function readNotes(reading: Reading, childId: string, pages: number
     notes: rows.slice(0, shown).map((note) => noteView(reading, note)),
     hasMore: rows.length > shown,
   };
+}
+
+/**
+ * The note generated this Sunday, until the end of Monday. The weekly notification names no child,
+ * so if `childId` has no such note, this returns another child's.
+ */
+export async function readNewNote(reading: Reading, childId: string) {
+  const { db, now, zone } = reading;
+  const earliestWeekStart = addDays(localDate(now, zone), -7);
+  const notes = await db.rows('weeklyNotes', Q.where('weekStart', Q.gte(earliestWeekStart)));
+  const note = notes.find((candidate) => candidate.childId === childId) ?? notes[0];
+  return note ? readNote(reading, note.id) : null;
 }
 
 export async function readNote(reading: Reading, noteId: string) {

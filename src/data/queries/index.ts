@@ -1,6 +1,6 @@
 import type { DataPorts, Reading, Store } from '../store';
 import { readChildren } from './children';
-import { readFamily, readNote, readNotes } from './family';
+import { readFamily, readNewNote, readNote, readNotes } from './family';
 import { readHome, readPinnedApps, readTaps } from './home';
 import { readMoments } from './moments';
 import { readPremium } from './premium';
@@ -19,6 +19,7 @@ export function createQueries(store: Store, { device, touchLock }: DataPorts) {
     family: query(readFamily),
     notes: query(readNotes),
     note: query(readNote),
+    newNote: query(readNewNote),
     moments: query(readMoments),
     pinnedApps: query(readPinnedApps),
     premium: query(readPremium),

@@ -25,9 +25,9 @@ export function FamilyScreen() {
         {({ children, child, today, days, totals, sessions, hasHistory }) => (
           <>
             <ChildSelector {...children} selectedChild={child} onChange={setChildId} />
+            <NewNoteBanner childId={child.id} />
             {hasHistory ? (
               <Fragment key={child.id}>
-                <NewNoteBanner childId={child.id} today={today} />
                 <WeekCard days={days} totals={totals} goalMinutes={child.dailyGoalMinutes} />
                 <WeekTotals {...totals} />
                 <RecentHandOvers sessions={sessions} today={today} />
