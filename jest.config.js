@@ -13,6 +13,8 @@ const untranspiled = [
 ];
 
 module.exports = {
+  // Only bounds a hang. A test that loads uncached modules on a slow machine exceeds the 5 s default.
+  testTimeout: 300_000,
   projects: [
     {
       displayName: 'node',

@@ -222,6 +222,7 @@ describe.each([
 ])('the %s preset of %i minutes, without Premium', (presetId, minutes) => {
   beforeEach(() => {
     phone.quickStart(presetId);
+    phone.doubleTapGhost();
   });
 
   test('shows the badge 2 minutes before the end', () => {

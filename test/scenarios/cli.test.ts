@@ -50,4 +50,4 @@ it('exits with 0 when the reader closes the pipe early', async () => {
   replayProcess.stdout.destroy();
   const [exitCode] = await once(replayProcess, 'exit');
   expect(exitCode).toBe(0);
-}, 120_000);
+});

@@ -10,7 +10,6 @@ import { createFakePorts } from '../support/fakePorts';
 logger.silence();
 jest.useFakeTimers();
 // The first test of an uncached run also compiles the app.
-jest.setTimeout(240_000);
 configure({ asyncUtilTimeout: 3000 });
 
 const metrics = {

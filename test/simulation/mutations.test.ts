@@ -3,8 +3,6 @@ import { invariants } from './invariants/definitions';
 import { runSimulation } from './runSimulation';
 import { Simulation } from './simulation';
 
-jest.setTimeout(120_000);
-
 /** An upper bound: a run stops at its first violation. */
 const MAX_STEP_COUNT = 60_000;
 

@@ -7,8 +7,6 @@ import { tapContent } from './workload/childActions';
 import { checkRecovery } from './workload/day';
 import { holdKey, pressItem } from './workload/input';
 
-jest.setTimeout(120_000);
-
 function createSimulation(londonTime = '2027-01-06 09:00') {
   const simulation = new Simulation(1);
   simulation.phone.set({ zone: LONDON, bootedAt: at(londonTime) - simulation.phone.now });
@@ -21,6 +19,7 @@ async function runHandOver(simulation: Simulation) {
   await simulation.syncDatabase();
   simulation.runStep('open the video', () => phone.apps.open(packages.video));
   simulation.runStep('quickStart cartoon', () => phone.quickStart('cartoon'));
+  simulation.runStep('lock', () => phone.engine.lock());
   tapContent(simulation);
   simulation.advanceTime(55 * SECOND);
   await simulation.syncDatabase();

@@ -1,8 +1,6 @@
 import { runSimulation } from './runSimulation';
 import { Simulation } from './simulation';
 
-jest.setTimeout(120_000);
-
 async function runSeed(seed, minStepCount) {
   const simulation = new Simulation(seed);
   await runSimulation(simulation, minStepCount);
