@@ -12,7 +12,7 @@ export function usePress(onPress: PressHandler) {
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
 
-  async function run() {
+  async function handlePress() {
     if (running.current) return;
     running.current = true;
     try {
@@ -23,12 +23,12 @@ export function usePress(onPress: PressHandler) {
       }
     } catch (error) {
       console.warn(error);
-      toast.error(t`That didn’t work. Please try again.`);
+      toast.error(t`That didn’t work. Check that the phone has free space, and try again.`);
     } finally {
       running.current = false;
       setBusy(false);
     }
   }
 
-  return { busy, press: () => void run() };
+  return { busy, press: () => void handlePress() };
 }

@@ -91,7 +91,15 @@ test('Home warns in the grace days, naming what will change', async () => {
     at: at('2027-02-11 12:00'),
     changes: ['unlockGesture', 'volumeLimit', 'rotationLock'],
     chosen,
+    fallbackChildName: null,
   });
+});
+
+test('Home names the child who becomes active when the grace period ends', async () => {
+  const phone = await subscriber();
+  await phone.commands.chooseChild(await phone.commands.addChild(child('Leo')));
+  await phone.openAt('2027-02-04 12:00');
+  expect((await phone.queries.home()).lapse.fallbackChildName).toBe('My child');
 });
 
 test('a lapse deletes nothing, and a renewal applies it all again', async () => {

@@ -1,7 +1,7 @@
 import { Q } from '@nozbe/watermelondb';
 import { dayPeriod, localDate } from '../../rules/calendar';
 import type { Child } from '../../rules/children';
-import { premiumChoices } from '../../rules/limits';
+import { childrenInForce, premiumChoices } from '../../rules/limits';
 import { tapProgress } from '../../rules/milestones';
 import { goalProgress, totalsIn } from '../../rules/screenTime';
 import type { Reading } from '../store';
@@ -23,6 +23,8 @@ async function readGoal({ db, now, zone }: Reading, { id, dailyGoalMinutes }: Ch
 export async function readHome(reading: Reading) {
   const children = await readChildren(reading);
   const { chosen, premium } = await readSettings(reading);
+  const freeTierChild = childrenInForce(children.all, children.active.id, false).active;
+  const fallbackChildName = freeTierChild.id === children.active.id ? null : freeTierChild.name;
   return {
     children,
     premium,
@@ -30,10 +32,10 @@ export async function readHome(reading: Reading) {
     pinnedApps: await readPinnedApps(reading),
     taps: await readTaps(reading),
     goal: await readGoal(reading, children.active),
-    /** In the grace days: when Premium stops, and which of the chosen settings stop with it. */
+    /** During the grace period: when Premium expires, and which settings and child then change. */
     lapse:
       premium.stage === 'grace'
-        ? { at: premium.until, changes: premiumChoices(chosen), chosen }
+        ? { at: premium.until, changes: premiumChoices(chosen), chosen, fallbackChildName }
         : null,
   };
 }

@@ -15,8 +15,10 @@ const gestureChanges: Partial<Record<UnlockGesture, MessageDescriptor>> = {
   shake: msg`Double-tap will unlock instead of shake.`,
 };
 
-/** In the days of grace, so that no change to the lock takes a parent by surprise. */
-export function LapseBanner({ at, changes, chosen }: NonNullable<QueryValue<'home'>['lapse']>) {
+type Props = NonNullable<QueryValue<'home'>['lapse']>;
+
+/** Lists what changes when the grace period ends. */
+export function LapseBanner({ at, changes, chosen, fallbackChildName }: Props) {
   const { t } = useLingui();
   const navigation = useAppNavigation();
   const date = useFormat().date(at, { weekday: 'long', day: 'numeric', month: 'long' });
@@ -26,15 +28,14 @@ export function LapseBanner({ at, changes, chosen }: NonNullable<QueryValue<'hom
     volumeLimit: msg`The ${percent}% volume limit will be lifted.`,
     rotationLock: msg`The screen will rotate again.`,
   };
-  const sentences = [
-    ...changes.flatMap((change) => warnings[change] ?? []),
-    msg`Hand-overs will be counted again. Nothing is deleted.`,
-  ];
+  const messages = changes.flatMap((change) => warnings[change] ?? []);
+  if (fallbackChildName) messages.push(msg`New screen time will count for ${fallbackChildName}.`);
+  messages.push(msg`Hand-overs will be counted again. Nothing is deleted.`);
   return (
     <Banner
       icon={Hourglass}
       title={t`Premium ends on ${date}`}
-      message={sentences.map((sentence) => t(sentence)).join(' ')}
+      message={messages.map((message) => t(message)).join(' ')}
       onPress={() => navigation.navigate('Premium')}
     />
   );
