@@ -1,8 +1,8 @@
 import type { Display, Point, TouchPhase } from '../engine/types';
+import { clamp } from '../model/clamp';
+import type { VolumeKey } from '../model/volumeKeys';
 import type { ModelParameters, TouchProfile } from './parameters';
 import type { SeededRandom } from './seededRandom';
-
-type VolumeKey = 'volumeDown' | 'volumeUp';
 
 /** `timeMs` counts from the start of the sequence. */
 export type InputEvent = { timeMs: number } & (
@@ -25,8 +25,6 @@ const SHAKE_FREQUENCY_HZ = 3;
 
 /** Far above the ids that a browser assigns, so a real pointer can be down at the same time. */
 const FIRST_POINTER_ID = 1_000_000;
-
-const clamp = (value: number, min: number, max: number) => Math.min(Math.max(value, min), max);
 
 /** Builds one person's input events. */
 export class InputSequence {

@@ -1,9 +1,8 @@
-import type { PretendPhone } from '../model/pretendPhone';
+import { getRectCenter } from '../model/geometry';
+import { GRAVITY, type PretendPhone } from '../model/pretendPhone';
 import type { InputEvent, ModelContext } from './inputSequence';
 import { defaultParameters, type ModelParameters } from './parameters';
 import { SeededRandom } from './seededRandom';
-
-const GRAVITY = 9.81;
 
 /** With no ghost in the scene, `ghostCenter` is the center of the safe area. */
 export function createModelContext(
@@ -16,7 +15,7 @@ export function createModelContext(
     random: new SeededRandom(seed),
     parameters: { ...defaultParameters, ...overrides },
     display,
-    ghostCenter: { x: rect.left + rect.width / 2, y: rect.top + rect.height / 2 },
+    ghostCenter: getRectCenter(rect),
   };
 }
 

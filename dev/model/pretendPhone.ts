@@ -15,7 +15,7 @@ import { noHoldings, System } from './system';
 import { Touchscreen } from './touchscreen';
 import { VolumeKeys } from './volumeKeys';
 
-const gravity = 9.81;
+export const GRAVITY = 9.81;
 
 /** What Android does around the lock, with the real engine inside, in simulated time. */
 export class PretendPhone extends System {
@@ -83,8 +83,8 @@ export class PretendPhone extends System {
   /** An adult's firm shake over the next second: three times to and fro, read at 50 Hz. */
   shake() {
     for (let ms = 0; ms <= 1000; ms += 20) {
-      const x = 3 * gravity * Math.sin((ms / 1000) * 3 * 2 * Math.PI);
-      this.timeline.after(ms, () => this.accelerate(x, gravity, 0));
+      const x = 3 * GRAVITY * Math.sin((ms / 1000) * 3 * 2 * Math.PI);
+      this.timeline.after(ms, () => this.accelerate(x, GRAVITY, 0));
     }
   }
 

@@ -1,3 +1,4 @@
+import { clamp } from './clamp';
 import { maxVolume } from './state';
 import type { System } from './system';
 import { Timer } from './timeline';
@@ -52,7 +53,7 @@ export class VolumeKeys {
     // A ring, a call and an alarm each have a stream of their own, which takes the keys.
     if (call === 'none' && !inVideoCall && !alarmSounding && (screenOn || player)) {
       const stepped = volume + (repeating === 'volumeUp' ? 1 : -1);
-      system.set({ volume: Math.min(Math.max(stepped, 0), maxVolume) });
+      system.set({ volume: clamp(stepped, 0, maxVolume) });
     }
     if (screenOn) this.showPanel();
   }

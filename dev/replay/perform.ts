@@ -1,4 +1,6 @@
 import type { Point, TouchPhase } from '../engine/types';
+import { clamp } from '../model/clamp';
+import { getRectCenter } from '../model/geometry';
 import { packages } from '../model/packages';
 import type { PretendPhone } from '../model/pretendPhone';
 import type { Step } from './format';
@@ -11,12 +13,10 @@ function ghostCentre(landscape: boolean): Point {
   const { scene } = lockedPhone({}, { landscape, heldSideways: landscape });
   const ghost = scene.find(({ id }) => id === 'ghost')?.rect;
   if (!ghost) throw new Error('The engine drew no ghost.');
-  return { x: ghost.left + ghost.width / 2, y: ghost.top + ghost.height / 2 };
+  return getRectCenter(ghost);
 }
 
 const centres = { upright: ghostCentre(false), sideways: ghostCentre(true) };
-
-const clamp = (value: number, limit: number) => Math.min(Math.max(value, 0), limit);
 
 /** Does a scenario's steps to a phone. */
 export class Performer {
@@ -82,7 +82,7 @@ export class Performer {
   private onScreen({ x, y }: Point): Point {
     const { display, state } = this.phone;
     const centre = state.landscape ? centres.sideways : centres.upright;
-    return { x: clamp(centre.x + x, display.width), y: clamp(centre.y + y, display.height) };
+    return { x: clamp(centre.x + x, 0, display.width), y: clamp(centre.y + y, 0, display.height) };
   }
 
   private tap(point: Point) {

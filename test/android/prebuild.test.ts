@@ -16,7 +16,6 @@ import { engine, found, moduleResources, read, readAll, shell, unionIn } from '.
 
 const shellPackage = 'expo.modules.touchlock.shell';
 const internet = 'android.permission.INTERNET';
-const slow = 300_000;
 
 let project, main, release, libraries;
 const mainText = () => read(project.at('app/src/main/AndroidManifest.xml'));
@@ -29,7 +28,7 @@ beforeAll(async () => {
   main = await project.manifest('main');
   release = await project.manifest('release');
   libraries = await libraryManifests();
-}, slow);
+});
 
 afterAll(() => project.remove());
 
@@ -222,22 +221,14 @@ describe('the generated project', () => {
     ).toEqual(['1024m']);
   });
 
-  test(
-    'links the module',
-    () => {
-      expect(project.linkedModules()).toContain(`${shellPackage}.TouchLockModule`);
-    },
-    slow,
-  );
+  test('links the module', () => {
+    expect(project.linkedModules()).toContain(`${shellPackage}.TouchLockModule`);
+  });
 
-  test(
-    'gains nothing twice when prebuild runs over it again',
-    () => {
-      const lines = () => mainText().split('\n').sort();
-      const first = lines();
-      project.prebuild();
-      expect(lines()).toEqual(first);
-    },
-    slow,
-  );
+  test('gains nothing twice when prebuild runs over it again', () => {
+    const lines = () => mainText().split('\n').sort();
+    const first = lines();
+    project.prebuild();
+    expect(lines()).toEqual(first);
+  });
 });

@@ -1,11 +1,10 @@
 import sharp from 'sharp';
 
+import { DAY, HOUR } from '../support/time';
 import { getButton, openTab } from './appActions';
 import { expect, test } from './support';
 
 const pngWidth = 1080;
-const hourMs = 60 * 60_000;
-const dayMs = 24 * hourMs;
 
 const getPreview = (app) => app.getByRole('img', { name: /Toddler Touch Lock$/ });
 const getNameSwitch = (app) => app.getByRole('switch', { name: 'Show first name' });
@@ -24,7 +23,7 @@ async function startAtWeeklyCard(phone) {
   await app.getByRole('textbox', { name: 'Name' }).fill('Mia Rose');
   await getButton(app, 'Save').click();
   await phone.handOver({ minutes: 20, taps: 7 });
-  await phone.wait(hourMs);
+  await phone.wait(HOUR);
   await app
     .getByRole('list', { name: 'Weekly notes' })
     .getByRole('button', { name: /^Share/ })
@@ -123,7 +122,7 @@ test.describe('babysitter card', () => {
     );
 
     await phone.change({}, { subscription: { status: 'none' } });
-    await phone.wait(40 * dayMs);
+    await phone.wait(40 * DAY);
     await expect(getPreview(app)).toHaveAccessibleName(/bottom left corner.*Tap it twice/);
     await expect(getPreview(app)).not.toHaveAccessibleName(/Slide|If that fails/);
   });

@@ -1,8 +1,7 @@
 import { packages } from '../../dev/model/packages';
+import { MINUTE_MS } from '../../src/rules/calendar';
 import { expectGhostState, openTab } from './appActions';
 import { expect, test } from './support';
-
-const MINUTE_MS = 60_000;
 
 test.describe('preset moments', () => {
   test.beforeEach(async ({ phone, app }) => {

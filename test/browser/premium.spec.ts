@@ -1,7 +1,7 @@
+import { DAY_MS } from '../../src/rules/calendar';
 import { openTab } from './appActions';
 import { expect, test } from './support';
 
-const DAY_MS = 24 * 60 * 60_000;
 const paidSubscription = {
   status: 'active',
   period: 'yearly',

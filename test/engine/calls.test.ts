@@ -1,5 +1,6 @@
 import { packages } from '../../dev/model/packages';
-import { createLockedPhone, MINUTE_MS, overlayStrings, TestPhone } from './testPhone';
+import { MINUTE_MS } from '../../src/rules/calendar';
+import { createLockedPhone, overlayStrings, TestPhone } from './testPhone';
 
 it('leaves a silent incoming call in front', () => {
   const phone = createLockedPhone();

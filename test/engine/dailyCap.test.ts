@@ -1,5 +1,6 @@
 import { packages } from '../../dev/model/packages';
-import { MINUTE_MS, overlayStrings, TestPhone } from './testPhone';
+import { MINUTE_MS } from '../../src/rules/calendar';
+import { overlayStrings, TestPhone } from './testPhone';
 
 const TODAY = '2027-01-06';
 const RELOCK_WINDOW_MS = 60_000;

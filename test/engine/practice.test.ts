@@ -1,4 +1,5 @@
-import { createLockedPhone, MINUTE_MS, POINT_ON_VIDEO, TestPhone } from './testPhone';
+import { MINUTE_MS } from '../../src/rules/calendar';
+import { createLockedPhone, POINT_ON_VIDEO, TestPhone } from './testPhone';
 
 it('counts, records and reports no taps', () => {
   const phone = createLockedPhone({ practice: true }, { plan: { premiumUntil: null } });

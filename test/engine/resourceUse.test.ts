@@ -1,4 +1,5 @@
-import { createLockedPhone, MINUTE_MS, POINT_ON_VIDEO } from './testPhone';
+import { MINUTE_MS } from '../../src/rules/calendar';
+import { createLockedPhone, POINT_ON_VIDEO } from './testPhone';
 
 it('wakes once a second while locked and untouched, with a resumed timer and a volume limit', () => {
   const config = { timerMinutes: 5, hideGhost: true };

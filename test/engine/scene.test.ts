@@ -1,11 +1,6 @@
+import { MINUTE_MS } from '../../src/rules/calendar';
 import { palettes } from '../../src/ui/palette';
-import {
-  createLockedPhone,
-  MINUTE_MS,
-  overlayStrings,
-  POINT_ON_VIDEO,
-  TestPhone,
-} from './testPhone';
+import { createLockedPhone, overlayStrings, POINT_ON_VIDEO, TestPhone } from './testPhone';
 
 describe('a sparkle', () => {
   function getSparkleCenters(phone) {

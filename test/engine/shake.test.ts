@@ -1,6 +1,6 @@
+import { GRAVITY } from '../../dev/model/pretendPhone';
 import { createLockedPhone } from './testPhone';
 
-const GRAVITY = 9.81;
 const SENSOR_PERIOD_MS = 20;
 const settings = { unlockGesture: 'shake' };
 

@@ -1,3 +1,4 @@
+import { getRectCenter } from '../../dev/model/geometry';
 import { packages } from '../../dev/model/packages';
 import { PretendPhone } from '../../dev/model/pretendPhone';
 import { bothPermissions } from '../../dev/model/state';
@@ -6,7 +7,6 @@ import { plainConfig } from '../../src/rules/overlayConfig';
 import { presentation } from '../support/presentation';
 
 export const overlayStrings = presentation.words;
-export const MINUTE_MS = 60_000;
 export const POINT_ON_VIDEO = { x: 150, y: 300 };
 
 const initialState = {
@@ -51,8 +51,7 @@ export class TestPhone extends PretendPhone {
   }
 
   getItemCenter(id) {
-    const { left, top, width, height } = this.findSceneItem(id).rect;
-    return { x: left + width / 2, y: top + height / 2 };
+    return getRectCenter(this.findSceneItem(id).rect);
   }
 
   updatePlan(changes) {

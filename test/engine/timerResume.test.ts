@@ -1,4 +1,5 @@
-import { createLockedPhone, MINUTE_MS } from './testPhone';
+import { MINUTE_MS } from '../../src/rules/calendar';
+import { createLockedPhone } from './testPhone';
 
 describe('a 30-minute timer that was unlocked after 10 minutes', () => {
   let phone;

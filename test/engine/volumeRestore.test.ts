@@ -1,4 +1,5 @@
-import { createLockedPhone, MINUTE_MS } from './testPhone';
+import { MINUTE_MS } from '../../src/rules/calendar';
+import { createLockedPhone } from './testPhone';
 
 const INITIAL_VOLUME = 10;
 

@@ -9,7 +9,6 @@ import { createFakePorts } from '../support/fakePorts';
 
 logger.silence();
 jest.useFakeTimers();
-// The first test of an uncached run also compiles the app.
 configure({ asyncUtilTimeout: 3000 });
 
 const metrics = {

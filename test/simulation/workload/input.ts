@@ -1,5 +1,6 @@
 // Touch and key input. Each function also reports its input to the reference model and monitors.
 import type { Point, TouchPhase } from '../../../dev/engine/types';
+import { getRectCenter } from '../../../dev/model/geometry';
 import type { VolumeKey } from '../../../dev/model/volumeKeys';
 import type { UnlockGesture } from '../../../src/ports/plan';
 import type { Simulation } from '../simulation';
@@ -9,7 +10,7 @@ const GHOST_CLEARANCE_DP = 75;
 
 export function findItemCentre({ phone }: Simulation, itemId: string): Point | undefined {
   const rect = phone.scene.find(({ id }) => id === itemId)?.rect;
-  return rect && { x: rect.left + rect.width / 2, y: rect.top + rect.height / 2 };
+  return rect && getRectCenter(rect);
 }
 
 export const generatePoint = ({ random, phone: { display } }: Simulation): Point => ({
